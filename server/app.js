@@ -1,0 +1,35 @@
+import Fastify, { LogController } from "fastify";
+import { guardShopperRoutes } from "./features/cards/access.js";
+import { fromEachFeature } from "./platform/discover.js";
+import { pageAssets } from "./platform/pages.js";
+import { sendRefusal, shapeReplies } from "./platform/replies.js";
+import { readRequestsStrictly } from "./platform/requests.js";
+import { createScheduler } from "./platform/scheduler.js";
+import { upkeepJobs } from "./platform/upkeep.js";
+
+/** Assembles the server. `extend(app)` runs before any route is added; the demo hooks in there. */
+export async function buildApp(ctx, extend) {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: 64 * 1024,
+    trustProxy: ctx.config.TRUST_PROXY,
+    frameworkErrors: sendRefusal,
+  });
+  const jobs = [...upkeepJobs, ...(await fromEachFeature("jobs.js")).flat()];
+  app.decorate("ctx", ctx);
+  app.decorate("scheduler", createScheduler(ctx, jobs));
+
+  readRequestsStrictly(app);
+  shapeReplies(app);
+  guardShopperRoutes(app);
+  await extend?.(app);
+
+  app.get("/healthz", async () => {
+    await ctx.db.one("select 1");
+    return { status: "ok" };
+  });
+  app.register(pageAssets);
+  for (const routes of await fromEachFeature("routes.js")) app.register(routes);
+  return app;
+}

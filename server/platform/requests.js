@@ -1,0 +1,30 @@
+import Ajv from "ajv";
+import addFormats from "ajv-formats";
+import { refuse } from "./errors.js";
+
+const createAjv = (coerceTypes) =>
+  addFormats(new Ajv({ coerceTypes, useDefaults: true, removeAdditional: true }));
+
+/** How requests are read: JSON bodies are never coerced, and a missing body counts as `{}`. */
+export function readRequestsStrictly(app) {
+  const [exact, coercing] = [createAjv(false), createAjv(true)];
+  app.setValidatorCompiler(({ schema, httpPart }) =>
+    (httpPart === "body" ? exact : coercing).compile(schema),
+  );
+
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, {}) : parseJson(request, body, done),
+  );
+  app.addHook("preValidation", (request, reply, done) => {
+    if (request.body === undefined) request.body = {};
+    done();
+  });
+}
+
+/** The bearer token of a request, or a 401. */
+export function bearerOf(request) {
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+  if (!token) throw refuse.unauthorized();
+  return token;
+}

@@ -1,0 +1,17 @@
+import JsBarcode from "jsbarcode";
+import { object, oneOf, string } from "./schemas.js";
+
+const FORMATS = { code128: "CODE128", codabar: "codabar", itf: "ITF" };
+
+/** A barcode as the app draws it: 1 for a dark module and 0 for a light one, no quiet zones. */
+export function encodeBarcode(symbology, text) {
+  const target = {};
+  JsBarcode(target, text, { format: FORMATS[symbology] });
+  return { symbology, text, modules: target.encodings.map(({ data }) => data).join("") };
+}
+
+export const barcodeSchema = object({
+  symbology: oneOf(...Object.keys(FORMATS)),
+  text: string,
+  modules: string,
+});

@@ -1,0 +1,22 @@
+import { DAY } from "./clock.js";
+
+export const upkeepJobs = [
+  {
+    name: "purge-platform",
+    cron: "17 * * * *",
+    async run({ db, clock }) {
+      await db.run("delete from counters where resets_at <= $1", [clock.now()]);
+      await db.run("delete from job_runs where slot < $1", [clock.after(-7 * DAY)]);
+    },
+  },
+  {
+    // The embedded engine has no background workers to do this by themselves.
+    name: "embedded-upkeep",
+    cron: "*/10 * * * *",
+    async run({ db }) {
+      if (!db.isEmbedded) return;
+      await db.run("vacuum (analyze)");
+      await db.run("checkpoint");
+    },
+  },
+];
