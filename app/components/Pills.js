@@ -1,0 +1,42 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radii, space } from "../theme";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+/** Tabs or a filter: one of `options`, each `{value, label}`. */
+export default function Pills({ label, options, value, onChange }) {
+  return (
+    <View role="tablist" accessibilityLabel={label} style={styles.pills}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touch
+            key={String(option.value)}
+            role="tab"
+            label={option.label}
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.pill, isChosen && styles.chosen]}
+          >
+            <Txt kind="label" tone={isChosen ? "onViolet" : "text"}>
+              {option.label}
+            </Txt>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pills: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
+  pill: {
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+});

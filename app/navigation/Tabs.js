@@ -1,0 +1,42 @@
+import { createNavigatorFactory, TabRouter, useNavigationBuilder } from "@react-navigation/native";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import BottomBar from "./BottomBar";
+import { tabRoutes } from "./routes";
+import { screensOf } from "./screensOf";
+
+const Tab = createNavigatorFactory(TabNavigator)();
+
+export default function Tabs() {
+  return (
+    <Tab.Navigator initialRouteName="Home" backBehavior="initialRoute">
+      {screensOf(Tab.Screen, tabRoutes)}
+    </Tab.Navigator>
+  );
+}
+
+/** Mounts a tab when it is first opened, and keeps it afterwards. */
+function TabNavigator(props) {
+  const { state, descriptors, navigation, NavigationContent } = useNavigationBuilder(
+    TabRouter,
+    props,
+  );
+  const current = state.routes[state.index];
+  const [opened, setOpened] = useState([current.key]);
+  if (!opened.includes(current.key)) setOpened([...opened, current.key]);
+
+  return (
+    <NavigationContent>
+      {state.routes
+        .filter(({ key }) => opened.includes(key))
+        .map(({ key }) => (
+          <View key={key} style={key === current.key ? styles.shown : styles.hidden}>
+            {descriptors[key].render()}
+          </View>
+        ))}
+      <BottomBar current={current.name} onOpen={navigation.navigate} />
+    </NavigationContent>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: "none" } });

@@ -1,0 +1,3 @@
+export default [
+  { name: "Home", path: "home", isTab: true, load: () => require("./HomeScreen").default },
+];

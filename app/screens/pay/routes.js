@@ -1,0 +1,12 @@
+import words from "../../strings/common";
+
+export default [
+  {
+    name: "Code",
+    path: "card/:mode(member|pay)",
+    needs: "card",
+    title: words.memberCard,
+    options: { animation: "none" },
+    load: () => require("./CodeScreen").default,
+  },
+];

@@ -1,0 +1,17 @@
+import { act } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+const listeners = new Set();
+AppState.currentState = "active";
+AppState.addEventListener = (type, listener) => {
+  if (type === "change") listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
+
+/** Reports each state in turn, as the system would. */
+export async function moveApp(...states) {
+  for (const state of states) {
+    AppState.currentState = state;
+    await act(async () => [...listeners].forEach((listener) => listener(state)));
+  }
+}

@@ -1,0 +1,4 @@
+import { ensureDependencies, ensurePreview } from "./set-up.js";
+
+ensureDependencies();
+ensurePreview();
