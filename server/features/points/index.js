@@ -1,0 +1,5 @@
+export { award, recordPointHistory, spendPoints, withPointsLocked } from "./events.js";
+export { settleAllRanks } from "./ranks.js";
+export * from "./rules.js";
+export * from "./schemas.js";
+export * from "./standing.js";

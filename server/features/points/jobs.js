@@ -1,0 +1,3 @@
+import { settleAllRanks } from "./ranks.js";
+
+export default [{ name: "settle-ranks", cron: "0 3 * * *", run: settleAllRanks }];
