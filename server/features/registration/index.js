@@ -1,0 +1,3 @@
+export { readCounts, releaseAccount, releaseNumber } from "./failures.js";
+export { freezeCard, linkCard, unlinkCard } from "./links.js";
+export { refuseCard } from "./refusals.js";
