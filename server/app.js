@@ -14,6 +14,8 @@ export async function buildApp(ctx, extend) {
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: 64 * 1024,
     trustProxy: ctx.config.TRUST_PROXY,
+    // A till's request id is up to 64 characters, each up to two UTF-16 units.
+    routerOptions: { maxParamLength: 128 },
     frameworkErrors: sendRefusal,
   });
   const jobs = [...upkeepJobs, ...(await fromEachFeature("jobs.js")).flat()];

@@ -1,5 +1,6 @@
 import JsBarcode from "jsbarcode";
-import { object, oneOf, string } from "./schemas.js";
+import QRCode from "qrcode";
+import { integer, object, oneOf, string } from "./schemas.js";
 
 const FORMATS = { code128: "CODE128", codabar: "codabar", itf: "ITF" };
 
@@ -15,3 +16,13 @@ export const barcodeSchema = object({
   text: string,
   modules: string,
 });
+
+/** A QR code's modules, row by row. Level Q is the most that keeps 24 digits in the smallest size. */
+export function encodeQr(digits) {
+  const { modules } = QRCode.create([{ data: digits, mode: "numeric" }], {
+    errorCorrectionLevel: "Q",
+  });
+  return { size: modules.size, modules: modules.data.join("") };
+}
+
+export const qrSchema = object({ size: integer, modules: string });

@@ -29,12 +29,29 @@ export const toTransaction = (entry) => ({
   occurred_at: entry.occurred_at,
 });
 
-/** Adds loyalty points to a card and returns its new total. */
-export async function creditPoints({ db, clock }, cardId, points) {
-  const entry = await db.one("select points_after from post_entry($1, 'points', 0, $2, $3)", [
+export const findEntry = ({ db }, entryId) =>
+  db.one("select * from ledger_entries where id = $1", [entryId]);
+
+/** Changes a card's yen and points, and returns the entry that says so. */
+export function postEntry({ db, clock }, cardId, { kind, yen = 0, points = 0, ...where }) {
+  return db.one("select * from post_entry($1, $2, $3, $4, $5, $6, $7, $8, $9)", [
     cardId,
+    kind,
+    yen,
     points,
     clock.now(),
+    where.channel,
+    where.store_name,
+    where.store_id,
+    where.undoes_id,
   ]);
+}
+
+/** Adds loyalty points to a card, or to its replacement, and returns the new total. */
+export async function creditPoints({ db, clock }, cardId, points) {
+  const entry = await db.one(
+    `select e.points_after from lock_current_card($1) c, post_entry(c.id, 'points', 0, $2, $3) e`,
+    [cardId, points, clock.now()],
+  );
   return entry.points_after;
 }

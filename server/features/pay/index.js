@@ -1,0 +1,2 @@
+export { hashPayCode } from "./digits.js";
+export { endLiveCode } from "./outcome.js";

@@ -1,0 +1,1 @@
+export { issueTerminal, revokeTerminal } from "./terminals.js";
