@@ -1,6 +1,7 @@
 import Fastify, { LogController } from "fastify";
 import { guardShopperRoutes } from "./features/cards/access.js";
 import { fromEachFeature } from "./platform/discover.js";
+import { pictureRoutes } from "./platform/files.js";
 import { pageAssets } from "./platform/pages.js";
 import { sendRefusal, shapeReplies } from "./platform/replies.js";
 import { readRequestsStrictly } from "./platform/requests.js";
@@ -32,6 +33,7 @@ export async function buildApp(ctx, extend) {
     return { status: "ok" };
   });
   app.register(pageAssets);
+  app.register(pictureRoutes);
   for (const routes of await fromEachFeature("routes.js")) app.register(routes);
   return app;
 }

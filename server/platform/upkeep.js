@@ -1,4 +1,5 @@
 import { DAY } from "./clock.js";
+import { purgeOrphanFiles } from "./files.js";
 
 export const upkeepJobs = [
   {
@@ -9,6 +10,7 @@ export const upkeepJobs = [
       await db.run("delete from job_runs where slot < $1", [clock.after(-7 * DAY)]);
     },
   },
+  { name: "purge-files", cron: "47 3 * * *", run: purgeOrphanFiles },
   {
     // The embedded engine has no background workers to do this by themselves.
     name: "embedded-upkeep",

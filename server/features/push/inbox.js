@@ -1,0 +1,39 @@
+import { DAY } from "../../platform/clock.js";
+import { PAGE_SIZE, readCursor, toPage } from "../../platform/paging.js";
+import { IS_CANCELLED } from "./broadcasts.js";
+
+const KEPT_FOR = 14 * DAY;
+const PURGE_BATCH = 10_000;
+
+async function listPushes(db, condition, userId, cursor) {
+  const [beforeId] = readCursor(cursor, ["integer"]);
+  const rows = await db.rows(
+    `select id, user_id, kind, title, body, data, created_at, sent_at from pushes p
+      where ${condition} and id < $2 order by id desc limit ${PAGE_SIZE + 1}`,
+    [userId, beforeId ?? Number.MAX_SAFE_INTEGER],
+  );
+  return toPage(
+    rows,
+    ({ id }) => [id],
+    (push) => ({ ...push, id: String(push.id) }),
+  );
+}
+
+/** A user's pushes, newest first, whether or not the relay has taken them yet. */
+export const listInbox = ({ db }, userId, cursor) =>
+  listPushes(db, `user_id = $1 and not ${IS_CANCELLED("p")}`, userId, cursor);
+
+/** The pushes that count as sent, to one user or to anyone. */
+export const listSentPushes = ({ db }, userId, cursor) =>
+  listPushes(db, "user_id = coalesce($1, user_id) and sent_at is not null", userId, cursor);
+
+export async function purgePushes({ db, clock }) {
+  let deleted;
+  do {
+    deleted = await db.run(
+      `delete from pushes where id = any (array(
+         select id from pushes where created_at < $1 limit ${PURGE_BATCH}))`,
+      [clock.after(-KEPT_FOR)],
+    );
+  } while (deleted === PURGE_BATCH);
+}
