@@ -1,3 +1,5 @@
+import { PAGE_SIZE, readCursor, toPage } from "../../platform/paging.js";
+
 /** Adds or updates a brand. An inactive brand's stores are hidden from shoppers, and kept. */
 export const saveBrand = ({ db }, { id, name, active = true }) =>
   db.one(
@@ -10,3 +12,12 @@ export const saveBrand = ({ db }, { id, name, active = true }) =>
 /** Every brand, the inactive ones too, in the order in which they are shown. */
 export const allBrands = ({ db }) =>
   db.rows("select id, name, active, position from brands order by position");
+
+export async function listActiveBrands({ db }, cursor) {
+  const rows = await db.rows(
+    `select id, name, active, position from brands
+      where active and position > coalesce($1::bigint, 0) order by position limit ${PAGE_SIZE + 1}`,
+    readCursor(cursor, ["integer"]),
+  );
+  return toPage(rows, (brand) => [brand.position]);
+}

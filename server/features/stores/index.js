@@ -1,6 +1,7 @@
 export { allBrands, saveBrand } from "./brands.js";
 export { foldText } from "./fold-text.js";
 export { JAPAN_BOUNDS, PREFECTURES } from "./japan.js";
+export { myStoresSql, myStoreStatus, saveMyStore } from "./my-stores.js";
 export {
   brandIdSchema,
   brandInputSchema,
@@ -8,4 +9,5 @@ export {
   storeInputSchema,
   storeSchema,
 } from "./schemas.js";
+export { findListedStore } from "./search.js";
 export { findStore, saveStores, withdrawStore } from "./stores.js";
