@@ -5,3 +5,4 @@ export * from "./references.js";
 export * from "./refusals.js";
 export * from "./replacement.js";
 export * from "./verify.js";
+export * from "./issuing.js";

@@ -10,4 +10,4 @@ export {
   storeSchema,
 } from "./schemas.js";
 export { findListedStore } from "./search.js";
-export { findStore, saveStores, withdrawStore } from "./stores.js";
+export { allStores, findStore, saveStores, withdrawStore } from "./stores.js";

@@ -62,3 +62,6 @@ export const findStore = ({ db }, id) =>
       where s.id = $1`,
     [id],
   );
+
+/** Every store, listed or not. */
+export const allStores = ({ db }) => db.rows("select * from stores");
