@@ -1,0 +1,87 @@
+import { inTransaction } from "../../platform/database.js";
+import { found, refuse } from "../../platform/errors.js";
+import { randomDigits } from "../../platform/keys.js";
+
+const FIELDS = `title, discount_text, conditions, valid_from, valid_to, brand_ids, promotion_code,
+  point_cost, push`;
+const GIVEN = `select ${FIELDS} from json_populate_record(null::coupons, $1)`;
+
+const invalid = (field, must) => refuse.invalid_request({ cause: `${field} must ${must}`, field });
+
+function filledIn(input, field) {
+  const value = input[field].trim();
+  if (!value) throw invalid(field, "not be blank");
+  return value;
+}
+
+// Within the years that a list's cursor can hold.
+function instantIn(input, field) {
+  const instant = new Date(input[field]);
+  const year = instant.getUTCFullYear();
+  if (!(year >= 2000 && year < 3000)) throw invalid(field, "be a time from the year 2000 to 2999");
+  return instant;
+}
+
+async function checked({ db }, input) {
+  const coupon = {
+    title: filledIn(input, "title"),
+    discount_text: filledIn(input, "discount_text"),
+    conditions: input.conditions?.trim() ?? "",
+    valid_from: instantIn(input, "valid_from"),
+    valid_to: instantIn(input, "valid_to"),
+    brand_ids: [...new Set(input.brand_ids)],
+    promotion_code: input.promotion_code?.trim() || randomDigits(12),
+    point_cost: input.point_cost ?? null,
+    push: input.push ?? false,
+  };
+  if (coupon.valid_to <= coupon.valid_from) throw invalid("valid_to", "be after valid_from");
+  const unknown = await db.one("select unnest($1::text[]) as id except select id from brands", [
+    coupon.brand_ids,
+  ]);
+  if (unknown) throw invalid("brand_ids", `name brands that exist, which "${unknown.id}" is not`);
+  return coupon;
+}
+
+export const findCoupon = ({ db }, id) => db.one("select * from coupons where id = $1", [id]);
+
+/** `input` follows `couponInputSchema`. A missing promotion code is invented. */
+export const createCoupon = (ctx, input) =>
+  inTransaction(ctx, async (ctx) => {
+    const coupon = await ctx.db.one(
+      `insert into coupons (${FIELDS}, created_at)
+       select *, $2::timestamptz from (${GIVEN}) given returning *`,
+      [JSON.stringify(await checked(ctx, input)), ctx.clock.now()],
+    );
+    return coupon;
+  });
+
+/** Changes the fields that are given. */
+export const updateCoupon = (ctx, id, changes) =>
+  inTransaction(ctx, async (ctx) => {
+    const before = found(
+      await ctx.db.one("select * from coupons where id = $1 for no key update", [id]),
+    );
+    const wanted = await checked(ctx, { ...before, ...changes });
+    // Members may hold it already, on the terms of its kind.
+    if (Boolean(wanted.point_cost) !== Boolean(before.point_cost)) {
+      throw invalid(
+        "point_cost",
+        before.point_cost ? "stay on a reward" : "stay empty on a coupon",
+      );
+    }
+    const coupon = await ctx.db.one(
+      `update coupons set (${FIELDS}) = (${GIVEN}) where id = $2 returning *`,
+      [JSON.stringify(wanted), id],
+    );
+    return coupon;
+  });
+
+/** A coupon stops working at once. A reward goes off sale, and those who bought it keep it. */
+export const withdrawCoupon = (ctx, id) =>
+  inTransaction(ctx, async (ctx) => {
+    const coupon = await ctx.db.one(
+      "update coupons set withdrawn_at = coalesce(withdrawn_at, $2) where id = $1 returning *",
+      [id, ctx.clock.now()],
+    );
+    return found(coupon);
+  });

@@ -1,0 +1,1 @@
+export { noteCardLinked } from "./referrals.js";
