@@ -111,6 +111,25 @@ test("a withdrawn coupon stops working, and an edit reaches members", async () =
   assertRefused(await (await cardHolder()).activate(coupon), 422, "coupon_not_valid");
 });
 
+test("a push goes once, when the coupon starts, to those whose toggle is on", async () => {
+  const [keen, muted] = [await cardHolder(), await cardHolder()];
+  await muted.api.patch("/v1/me", { notify_coupons: false });
+  const later = { push: true, valid_from: ctx.clock.after(HOUR) };
+  const coupon = await api.make("coupons", { ...later, title: "卵の日" });
+  await withdrawCoupon(ctx, (await api.make("coupons", later)).id);
+  await api.make("coupons");
+  async function pushesAfter(seconds, { user }) {
+    await api.advance(seconds);
+    const { items } = (await api.get(`/demo/pushes?user_id=${user.id}`)).body;
+    return items.filter(({ kind }) => kind === "coupon").map(({ title, data }) => [title, data]);
+  }
+  assert.deepEqual(await pushesAfter(60, keen), []);
+  const sent = [["卵の日", { coupon_id: coupon.id }]];
+  assert.deepEqual(await pushesAfter(3600, keen), sent);
+  await updateCoupon(ctx, coupon.id, { conditions: "お一人様1点限り" });
+  assert.deepEqual([await pushesAfter(60, keen), await pushesAfter(0, muted)], [sent, []]);
+});
+
 test("a coupon that makes no sense is refused by field", async () => {
   for (const [field, input] of Object.entries({
     title: { title: "  " },

@@ -1,6 +1,7 @@
 import { inTransaction } from "../../platform/database.js";
 import { found, refuse } from "../../platform/errors.js";
 import { randomDigits } from "../../platform/keys.js";
+import { cancelBroadcast, queueBroadcast } from "../push/index.js";
 
 const FIELDS = `title, discount_text, conditions, valid_from, valid_to, brand_ids, promotion_code,
   point_cost, push`;
@@ -42,6 +43,24 @@ async function checked({ db }, input) {
   return coupon;
 }
 
+/** Keeps the coupon's push, which goes when it becomes valid, in step with the coupon. */
+async function announce(ctx, coupon) {
+  const now = ctx.clock.now();
+  const broadcast = { kind: "coupon", ref: coupon.id };
+  if (coupon.push && !coupon.withdrawn_at && coupon.valid_to > now) {
+    await queueBroadcast(ctx, {
+      ...broadcast,
+      sendAt: new Date(Math.max(now, coupon.valid_from)),
+      title: coupon.title,
+      body: coupon.discount_text,
+      data: { coupon_id: coupon.id, ...(coupon.point_cost && { is_reward: true }) },
+    });
+  } else {
+    await cancelBroadcast(ctx, broadcast);
+  }
+  return coupon;
+}
+
 export const findCoupon = ({ db }, id) => db.one("select * from coupons where id = $1", [id]);
 
 /** `input` follows `couponInputSchema`. A missing promotion code is invented. */
@@ -52,7 +71,7 @@ export const createCoupon = (ctx, input) =>
        select *, $2::timestamptz from (${GIVEN}) given returning *`,
       [JSON.stringify(await checked(ctx, input)), ctx.clock.now()],
     );
-    return coupon;
+    return announce(ctx, coupon);
   });
 
 /** Changes the fields that are given. */
@@ -73,7 +92,7 @@ export const updateCoupon = (ctx, id, changes) =>
       `update coupons set (${FIELDS}) = (${GIVEN}) where id = $2 returning *`,
       [JSON.stringify(wanted), id],
     );
-    return coupon;
+    return announce(ctx, coupon);
   });
 
 /** A coupon stops working at once. A reward goes off sale, and those who bought it keep it. */
@@ -83,5 +102,5 @@ export const withdrawCoupon = (ctx, id) =>
       "update coupons set withdrawn_at = coalesce(withdrawn_at, $2) where id = $1 returning *",
       [id, ctx.clock.now()],
     );
-    return found(coupon);
+    return announce(ctx, found(coupon));
   });

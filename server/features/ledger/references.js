@@ -1,3 +1,5 @@
+import { tidyCode } from "../../platform/typed-codes.js";
+
 // A receipt's reference is its entry's number, scrambled so that a typing slip names no neighbour.
 const ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 const SCRAMBLE = 0x9e3779b97fn;
@@ -14,11 +16,7 @@ export function referenceOf(entryId) {
 
 /** The entry number in a reference as a person may type it, or null. */
 export function entryIdOf(reference) {
-  const letters = reference
-    .normalize("NFKC")
-    .toUpperCase()
-    .replace(/[\s\p{Dash}ー]/gu, "");
-  const values = [...letters].map((letter) => ALPHABET.indexOf(letter));
+  const values = [...tidyCode(reference)].map((letter) => ALPHABET.indexOf(letter));
   if (values.length !== 8 || values.includes(-1)) return null;
   const scrambled = values.reduce((sum, value) => sum * 32 + value, 0);
   return Number(BigInt.asUintN(40, BigInt(scrambled) * UNSCRAMBLE));

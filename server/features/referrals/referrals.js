@@ -1,5 +1,6 @@
 import { inTransaction } from "../../platform/database.js";
 import { refuse } from "../../platform/errors.js";
+import { tidyCode } from "../../platform/typed-codes.js";
 import { award, awardAmounts } from "../points/index.js";
 import { refuseReferral } from "./refusals.js";
 
@@ -29,12 +30,6 @@ export async function readReferral(ctx, userId) {
   const { referral } = await awardAmounts(ctx);
   return { code: referral_code, point_award: referral, referred: Boolean(referred_by), can_enter };
 }
-
-const tidyCode = (typed) =>
-  typed
-    .normalize("NFKC")
-    .toUpperCase()
-    .replace(/[\s\p{Dash}ー]/gu, "");
 
 /** Records who referred the user. Entering the same code again is harmless. */
 export const enterReferralCode = (ctx, userId, typed) =>

@@ -1,12 +1,11 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { inTransaction } from "../../platform/database.js";
 import { assertRefused } from "../../testing/client.js";
 import { onlyOnPostgres } from "../../testing/databases.js";
 import { startServer } from "../../testing/servers.js";
 import { deleteUser } from "../accounts/index.js";
-import { deleteLink, insertLink } from "../cards/index.js";
-import { findCard } from "../ledger/index.js";
+import { findCard, replaceCard } from "../ledger/index.js";
+import { linkCard, unlinkCard } from "../registration/index.js";
 import { noteCardLinked } from "./index.js";
 
 const { api, ctx, close } = await startServer();
@@ -16,12 +15,10 @@ const newCardId = async () => (await findCard(ctx, (await api.make("cards")).car
 const enter = (member, code) => member.api.post("/v1/referral", { code });
 const balanceOf = async (member) => (await member.api.get("/v1/points")).body.balance;
 
-const link = ({ user }, cardId) =>
-  inTransaction(ctx, async (ctx) => {
-    await deleteLink(ctx, user.id);
-    await insertLink(ctx, user.id, cardId);
-    await noteCardLinked(ctx, { userId: user.id, cardId });
-  });
+async function link({ user }, cardId) {
+  await unlinkCard(ctx, user.id);
+  await linkCard(ctx, user.id, cardId);
+}
 
 async function friendOf(referrer) {
   const friend = await api.member();
@@ -40,7 +37,7 @@ test("the referrer is paid when the friend links a card, once per friend", async
   const events = (await referrer.api.get("/v1/points/events")).body;
   assert.ok(!JSON.stringify(events).includes(friend.user.id));
 
-  await deleteLink(ctx, friend.user.id);
+  await unlinkCard(ctx, friend.user.id);
   await link(await friendOf(referrer), secondCardId);
   assert.equal(await balanceOf(referrer), 110, "a card that paid nothing still counts");
 });
@@ -69,7 +66,7 @@ test("one's own code, an unknown one, a second one and a late one are refused", 
   assertRefused(await enter(referrer, referrer.user.referral_code), 422, "self_referral");
   assertRefused(await enter(referrer, "00000000"), 422, "unknown_referral_code");
   assertRefused(await enter(friend, holder.user.referral_code), 422, "referral_too_late");
-  await deleteLink(ctx, holder.user.id);
+  await unlinkCard(ctx, holder.user.id);
   assertRefused(await enter(holder, referrer.user.referral_code), 422, "referral_too_late");
 });
 
@@ -80,17 +77,14 @@ test("a card pays once ever, also after both accounts are deleted or it is repla
   await link(friend, cardId);
   for (const { user } of [friend, first]) await deleteUser(ctx, user.id);
   await link(await friendOf(second), cardId);
-  await ctx.db.run("update issued_cards set frozen = true, replaced_by = $2 where id = $1", [
-    cardId,
-    successorId,
-  ]);
+  await replaceCard(ctx, cardId, successorId);
   await link(await friendOf(second), successorId);
   assert.equal(await balanceOf(second), 0);
 });
 
 test("a card that the referrer has held pays nothing", async () => {
   const referrer = await api.member({ card: {} });
-  await link(await friendOf(referrer), await deleteLink(ctx, referrer.user.id));
+  await link(await friendOf(referrer), await unlinkCard(ctx, referrer.user.id));
   assert.equal(await balanceOf(referrer), 0);
 });
 

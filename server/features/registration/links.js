@@ -1,6 +1,7 @@
 import { inTransaction } from "../../platform/database.js";
 import { deleteLink, insertLink } from "../cards/index.js";
 import { setFrozen } from "../ledger/index.js";
+import { noteCardLinked } from "../referrals/index.js";
 import { keepAccount } from "./failures.js";
 import { refuseCard } from "./refusals.js";
 
@@ -9,6 +10,7 @@ export const linkCard = (ctx, userId, cardId) =>
   inTransaction(ctx, async (ctx) => {
     await keepAccount(ctx, userId);
     await insertLink(ctx, userId, cardId);
+    await noteCardLinked(ctx, { userId, cardId });
   });
 
 /** Returns the id of the card that was linked, if any. Its live code goes with the link. */
