@@ -1,5 +1,6 @@
 import Fastify, { LogController } from "fastify";
 import { guardShopperRoutes } from "./features/cards/access.js";
+import backOffice from "./office/routes.js";
 import { fromEachFeature } from "./platform/discover.js";
 import { pictureRoutes } from "./platform/files.js";
 import { pageAssets } from "./platform/pages.js";
@@ -33,6 +34,7 @@ export async function buildApp(ctx, extend) {
     return { status: "ok" };
   });
   app.register(pageAssets);
+  app.register(backOffice);
   app.register(pictureRoutes);
   for (const routes of await fromEachFeature("routes.js")) app.register(routes);
   return app;

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { addStaffCommands } from "./office/commands.js";
 import { databaseOption } from "./platform/command.js";
 import { loadConfig } from "./platform/config.js";
 import { locateDatabase, openContext } from "./platform/context.js";
@@ -49,6 +50,7 @@ serverCommand("serve", "run the real service").action(async ({ port, host, datab
   closeOnSignal(await listen(ctx));
 });
 
+addStaffCommands(program);
 for (const addCommands of await fromEachFeature("commands.js")) addCommands(program);
 
 try {

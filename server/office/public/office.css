@@ -1,0 +1,227 @@
+:root[data-theme="light"] {
+  --pico-form-element-spacing-vertical: 0.6rem;
+  --pico-form-element-spacing-horizontal: 0.9rem;
+}
+
+.office {
+  display: grid;
+  grid-template: "header header" auto "menu main" 1fr / 14rem minmax(0, 1fr);
+  min-height: 100vh;
+}
+.office > header {
+  grid-area: header;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0 1.25rem;
+  padding: 0.4rem 1.5rem;
+  background: linear-gradient(90deg, var(--pico-primary-background), var(--pico-primary));
+}
+.office > header :is(a, button) {
+  margin: 0;
+  padding: 0.6rem 0;
+  border: 0;
+  background: none;
+  color: var(--pico-primary-inverse);
+  font-size: 0.9rem;
+  text-decoration: none;
+  overflow-wrap: anywhere;
+}
+.office > header :is(a, button):is(:hover, :focus-visible) {
+  text-decoration: underline;
+}
+.office > header .brand {
+  margin-right: auto;
+  font:
+    700 1.4rem "League Spartan",
+    system-ui,
+    sans-serif;
+}
+.office > nav {
+  grid-area: menu;
+  display: flex;
+  flex-direction: column;
+  justify-content: start;
+  gap: 2px;
+  padding: 1.25rem 0 1rem 1rem;
+}
+.office > nav a {
+  padding: 0.7rem 1rem;
+  border-radius: 30px;
+  color: var(--pico-color);
+  text-decoration: none;
+}
+.office > nav a:is(:hover, [aria-current]) {
+  background: var(--pico-code-background-color);
+  color: var(--pico-primary);
+}
+.office > nav a[aria-current] {
+  font-weight: 600;
+}
+.office > main {
+  grid-area: main;
+  max-width: 76rem;
+  padding: 1.5rem;
+  overflow-wrap: anywhere;
+}
+.office.guest {
+  grid-template: "header" auto "main" 1fr / minmax(0, 1fr);
+}
+.office.guest > main {
+  width: min(28rem, 100%);
+  margin: 6vh auto;
+}
+.office h2 {
+  margin-top: 1.5rem;
+  font-size: 1.3rem;
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
+  gap: 0.75rem;
+}
+.tiles a,
+.card {
+  padding: 1.25rem;
+  border: 1px solid var(--pico-muted-border-color);
+  border-radius: 20px;
+  background: var(--pico-card-background-color);
+  box-shadow: var(--pico-card-box-shadow);
+}
+.tiles a {
+  font-weight: 600;
+  text-decoration: none;
+}
+.card,
+.secret,
+article:has(> dl) {
+  max-width: 46rem;
+  margin-bottom: 1rem;
+}
+.secret input {
+  font-family: var(--pico-font-family-monospace);
+}
+
+.actions,
+.filter {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 0.5rem 0.75rem;
+  margin-bottom: 1rem;
+}
+.filter {
+  align-items: end;
+}
+.card > .actions {
+  margin: 0;
+}
+.actions button,
+.pill {
+  width: auto;
+  margin: 0;
+  padding: 0.6rem 1.4rem;
+}
+.pill {
+  border: 1px solid var(--pico-primary);
+  border-radius: 30px;
+  background: var(--pico-card-background-color);
+  color: var(--pico-primary);
+  font-weight: 600;
+  text-decoration: none;
+}
+.pill:hover {
+  background: var(--pico-code-background-color);
+}
+[role="search"] {
+  max-width: 30rem;
+}
+[role="search"] button {
+  flex: none;
+}
+
+.field,
+.card > .note {
+  margin-bottom: 1rem;
+}
+.field :is(input:not([type="checkbox"], [type="radio"]), select, textarea, fieldset) {
+  margin-bottom: 0;
+}
+.field > label,
+.field legend {
+  font-weight: 600;
+}
+.field fieldset {
+  min-width: 0;
+}
+.help {
+  margin-top: 0.2rem;
+  color: var(--pico-muted-color);
+  font-size: 0.85rem;
+}
+.help strong {
+  display: block;
+  color: var(--pico-del-color);
+}
+.note a {
+  color: inherit;
+}
+.choices label {
+  display: inline-block;
+  margin: 0 1.25rem 0 0;
+  padding: 0.5rem 0;
+}
+
+dl {
+  display: grid;
+  grid-template-columns: fit-content(45%) 1fr;
+  gap: 0.4rem 1.5rem;
+  margin: 0;
+}
+dt {
+  color: var(--pico-muted-color);
+}
+dd {
+  margin: 0;
+  white-space: pre-line;
+}
+table {
+  margin: 0;
+}
+th,
+.time,
+.numeric {
+  white-space: nowrap;
+}
+td {
+  min-width: 7rem;
+  max-width: 26rem;
+}
+td:first-child:not(.time, .numeric) {
+  min-width: 11rem;
+}
+.numeric {
+  min-width: 0;
+  text-align: right;
+  font-variant-numeric: tabular-nums;
+}
+.total td {
+  font-weight: 600;
+}
+
+@media (max-width: 50rem) {
+  .office {
+    grid-template: "header" auto "menu" auto "main" 1fr / minmax(0, 1fr);
+  }
+  .office > header,
+  .office > main {
+    padding-inline: 1rem;
+  }
+  .office > nav {
+    flex-direction: row;
+    padding: 0.5rem 0.5rem 0;
+    overflow-x: auto;
+    white-space: nowrap;
+  }
+}
