@@ -25,6 +25,8 @@ create table push_broadcasts (
   kind text not null check (kind in ('news', 'coupon')),
   ref text not null,
   send_at timestamptz not null,
+  -- Narrows it to those who have saved this store.
+  store_id text,
   title jsonb not null,
   body jsonb not null,
   data jsonb not null,

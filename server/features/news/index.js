@@ -1,0 +1,3 @@
+export { latestNewsSql, latestNoticeSql, storeNotices, toNotice } from "./feed.js";
+export * from "./publishing.js";
+export * from "./schemas.js";
