@@ -1,0 +1,3 @@
+export * from "./publishing.js";
+export * from "./results.js";
+export { surveyInputSchema } from "./schemas.js";
