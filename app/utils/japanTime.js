@@ -1,5 +1,6 @@
 import words from "../strings/dates";
 
+export const DAY = 24 * 3_600_000;
 const NINE_HOURS = 9 * 3_600_000;
 
 // Days and times are Japan's wherever the phone is. Hermes's Intl has bugs on iOS, so none is used.
