@@ -24,6 +24,8 @@ create table stores (
 );
 create index on stores (prefecture_code, city collate "C", id collate "C");
 create index on stores (lat, lng);
+-- Japanese has thousands of characters, so those of a word narrow a search to a few stores.
+create index on stores using gin (string_to_array(search_text, null));
 
 -- The stores that shoppers can see.
 create view listed_stores as
