@@ -53,11 +53,11 @@ create function rank_period_start(p_now timestamptz) returns timestamptz languag
 -- Always one row. The rank comes from the same sum that is shown beside it, so the two agree
 -- at every instant, also while old events age out between nightly runs.
 create function points_of(p_user_id uuid, p_now timestamptz) returns table (
-  balance bigint, rank member_rank, points_3m bigint, rank_min_points_3m integer,
+  balance bigint, rank member_rank, points_3m bigint,
   next_rank member_rank, points_to_next bigint, exchange_rate float8
 ) language sql stable as $$
   select coalesce((select a.balance from point_accounts a where a.user_id = p_user_id), 0),
-         held.rank, earned.total, held.min_points_3m,
+         held.rank, earned.total,
          above.rank, above.min_points_3m - earned.total, held.exchange_rate::float8
     from (select coalesce(sum(e.amount), 0) as total from point_events e
            where e.user_id = p_user_id and e.created_at > rank_period_start(p_now) and e.amount > 0

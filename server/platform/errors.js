@@ -55,6 +55,11 @@ export const refuse = defineRefusals({
     en: "We could not find that.",
     ja: "見つかりませんでした。",
   },
+  request_conflict: {
+    status: 409,
+    en: "This request id has already been used for a different request.",
+    ja: "このリクエストIDは、別の内容ですでに使われています。",
+  },
   too_large: {
     status: 413,
     en: "That is too large to send.",

@@ -37,7 +37,6 @@ test("a new member is regular, with nothing earned", async () => {
     balance: 0,
     rank: "regular",
     points_3m: 0,
-    rank_min_points_3m: 0,
     next_rank: "bronze",
     points_to_next: 100,
     exchange_rate: 0.3,

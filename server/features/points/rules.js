@@ -1,5 +1,6 @@
 import { inTransaction } from "../../platform/database.js";
 import { refuse } from "../../platform/errors.js";
+import { isExactRate } from "./rates.js";
 
 /** The five rules, lowest rank first. */
 export const listRankRules = ({ db }) =>
@@ -15,7 +16,7 @@ function checkRule(rule, below) {
   if (below && rule.min_points_3m <= below.min_points_3m) {
     throw refuseField("min_points_3m", `be above ${below.rank}'s ${below.min_points_3m}`);
   }
-  if (Number(rule.exchange_rate.toFixed(4)) !== rule.exchange_rate) {
+  if (!isExactRate(rule.exchange_rate)) {
     throw refuseField("exchange_rate", "have at most 4 decimal places");
   }
 }

@@ -25,7 +25,6 @@ export const pointsSchema = object({
   balance: integer,
   rank: rankSchema,
   points_3m: integer,
-  rank_min_points_3m: integer,
   next_rank: { ...nullable(rankSchema), enum: [...RANKS, null] },
   points_to_next: nullable(integer),
   exchange_rate: number,

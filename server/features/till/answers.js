@@ -20,6 +20,6 @@ export function firstReply(answer) {
 /** What a caller is told now, whether the answer is new or old. */
 export function replyTo(call, answer) {
   if (answer.cancelled) throw refuseTill.request_cancelled();
-  if (!answer.body_hash.equals(call.bodyHash)) throw refuseTill.request_conflict();
+  if (!answer.body_hash.equals(call.bodyHash)) throw refuse.request_conflict();
   return firstReply(answer);
 }

@@ -11,11 +11,6 @@ export const refuseTill = defineRefusals({
     en: "The scheme's gateway may only pay by code, refund, ask and cancel.",
     ja: "決済ゲートウェイで行えるのは、コード払い・返金・照会・取消のみです。",
   },
-  request_conflict: {
-    status: 409,
-    en: "This request id has already been used for a different request.",
-    ja: "このリクエストIDは、別の内容ですでに使われています。",
-  },
   request_cancelled: {
     status: 409,
     en: "This request has been cancelled.",

@@ -9,13 +9,13 @@ import { lookUp, recordSale, storeOf } from "./sales.js";
 import * as schemas from "./schemas.js";
 import { identifyTerminal, keyHashOf } from "./terminals.js";
 
-const { unauthorized, not_allowed, request_conflict, request_cancelled } = refuseTill;
+const { unauthorized, not_allowed, request_cancelled } = refuseTill;
 const { code_unknown, code_expired, code_used, code_pay_not_accepted } = refuseTill;
 const { card_unknown, card_frozen, insufficient_balance, over_limit, over_refund } = refuseMoney;
 
 const OF_CARD = [not_allowed, card_unknown, card_frozen];
 const OF_PAYER = [...OF_CARD, code_unknown, code_expired, code_used, code_pay_not_accepted];
-const OF_REPLAY = [request_conflict, request_cancelled];
+const OF_REPLAY = [refuse.request_conflict, request_cancelled];
 const refusing = (...refusals) => ({ access: "terminal", refusals: [unauthorized, ...refusals] });
 
 async function anyTerminal(request) {
