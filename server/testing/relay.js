@@ -7,7 +7,7 @@ import { json } from "node:stream/consumers";
  * `{status, body}`. `relay.taken` holds the pushes that it accepted.
  */
 export async function startRelay() {
-  const relay = { requests: [], taken: [], answer: () => ({}) };
+  const relay = { connections: 0, requests: [], taken: [], answer: () => ({}) };
   const server = http.createServer(async (request, response) => {
     const { pushes } = await json(request);
     relay.requests.push({ headers: request.headers, pushes });
@@ -15,6 +15,7 @@ export async function startRelay() {
     if (status < 300) relay.taken.push(...pushes);
     response.writeHead(status).end(JSON.stringify(body));
   });
+  server.on("connection", () => relay.connections++);
   await once(server.listen(0, "127.0.0.1"), "listening");
   return Object.assign(relay, {
     url: `http://127.0.0.1:${server.address().port}/pushes`,

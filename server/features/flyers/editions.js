@@ -1,0 +1,115 @@
+import { DAY, japanDate } from "../../platform/clock.js";
+import { inTransaction, violates } from "../../platform/database.js";
+import { found, refuse } from "../../platform/errors.js";
+import { PAGE_SIZE, readCursor, toPage } from "../../platform/paging.js";
+import { PAGE_IDS } from "./flyers.js";
+
+const KEPT_AFTER_END = 90 * DAY;
+
+const invalid = (field, cause) => refuse.invalid_request({ field, cause: `${field} ${cause}` });
+
+function toColumns({ title, file_id, valid_from, valid_to, published_at }) {
+  const publishedAt = new Date(published_at);
+  if (!title.trim()) throw invalid("title", "must not be blank");
+  const instants = { valid_from, valid_to, published_at };
+  for (const [field, value] of Object.entries(instants)) {
+    const year = new Date(value).getUTCFullYear();
+    if (!(year >= 2000 && year < 3000)) throw invalid(field, "must be a date from 2000 to 2999");
+  }
+  if (valid_to < valid_from) throw invalid("valid_to", "must not be before valid_from");
+  const publishedOn = japanDate(publishedAt);
+  if (publishedOn > valid_to) throw invalid("published_at", "must not be after valid_to");
+  return [title.trim(), file_id, valid_from, valid_to, publishedAt, publishedOn];
+}
+
+/** A store that stays keeps its flyer's id, which pushes have named. */
+async function setStores({ db }, id, storeIds) {
+  if (storeIds.length === 0) throw invalid("store_ids", "must name at least one store");
+  const unknown = await db.one(
+    `select id from unnest($1::text[]) as wanted (id)
+      where not exists (select from stores where id = wanted.id) limit 1`,
+    [storeIds],
+  );
+  if (unknown) throw invalid("store_ids", `names ${unknown.id}, which is not a store`);
+  await db.run(
+    "delete from flyers where edition_id = $1 and store_id not in (select unnest($2::text[]))",
+    [id, storeIds],
+  );
+  await db.run(
+    `insert into flyers (edition_id, store_id, valid_to)
+     select id, unnest($2::text[]), valid_to from flyer_editions where id = $1
+         on conflict do nothing`,
+    [id, storeIds],
+  );
+}
+
+const save = (ctx, input, sql, ...more) =>
+  inTransaction(ctx, async (ctx) => {
+    const { id } = found(await ctx.db.one(sql, [...toColumns(input), ...more]));
+    await setStores(ctx, id, input.store_ids);
+    return getFlyerEdition(ctx, id);
+  }).catch((error) => {
+    if (!violates(error, "edition_has_an_upload")) throw error;
+    throw invalid("file_id", "is not a recent upload; upload the file again");
+  });
+
+/**
+ * Publishes one upload at many stores, or schedules it if `published_at` is on a later day.
+ * `input` follows `editionInputSchema`, and its `file_id` comes from `saveFlyerUpload`.
+ */
+export const createFlyerEdition = (ctx, input) =>
+  save(
+    ctx,
+    input,
+    `insert into flyer_editions (title, file_id, valid_from, valid_to, published_at, published_on)
+     values ($1, $2, $3, $4, $5, $6) returning id`,
+  );
+
+/** Replaces every field. A withdrawn edition stays withdrawn. */
+export const updateFlyerEdition = (ctx, id, input) =>
+  save(
+    ctx,
+    input,
+    `update flyer_editions set title = $1, file_id = $2, valid_from = $3, valid_to = $4,
+            published_at = $5, published_on = $6 where id = $7 returning id`,
+    id,
+  );
+
+/** Hides an edition and its files at every store; `withdrawn` false brings it back. */
+export async function withdrawFlyerEdition({ db }, id, withdrawn = true) {
+  found(await db.run("update flyer_editions set withdrawn = $2 where id = $1", [id, withdrawn]));
+}
+
+const EDITION = `e.id, e.title, e.file_id, u.thumbnail_id, u.is_pdf, e.valid_from, e.valid_to,
+  e.published_at, e.published_on, e.withdrawn,
+  case when e.withdrawn then 'withdrawn' when e.published_on > $1 then 'scheduled'
+       when e.valid_to < $1 then 'ended' else 'published' end as status`;
+
+/** An edition for staff. Its files can be shown with `sendFile`, published or not. */
+export const getFlyerEdition = async ({ db, clock }, id) =>
+  found(
+    await db.one(
+      `select ${EDITION}, ${PAGE_IDS("e.file_id")} as page_ids,
+              array(select store_id from flyers where edition_id = e.id order by store_id) as store_ids,
+              array(select id from flyers where edition_id = e.id order by store_id) as flyer_ids
+         from flyer_editions e join flyer_uploads u using (file_id) where e.id = $2`,
+      [japanDate(clock.now()), id],
+    ),
+  );
+
+/** A page of editions for staff, newest first. */
+export async function listFlyerEditions({ db, clock }, cursor) {
+  const rows = await db.rows(
+    `select ${EDITION}, (select count(*) from flyers where edition_id = e.id) as store_count
+       from flyer_editions e join flyer_uploads u using (file_id)
+      where $2::timestamptz is null or (e.published_at, e.id) < ($2, $3::uuid)
+      order by e.published_at desc, e.id desc limit ${PAGE_SIZE + 1}`,
+    [japanDate(clock.now()), ...readCursor(cursor, ["instant", "uuid"])],
+  );
+  return toPage(rows, (edition) => [edition.published_at, edition.id]);
+}
+
+export const purgeEditions = ({ db, clock }) =>
+  db.run("delete from flyer_editions where valid_to < $1", [
+    japanDate(clock.after(-KEPT_AFTER_END)),
+  ]);
