@@ -15,7 +15,7 @@ const OWNERS = {
   staff: ["", "password", "sign-out"],
   content: ["flyers", "news", "coupons", "surveys", "brands", "stores", "ranks"],
   support: ["support"],
-  admin: ["staff", "audit", "terminals"],
+  admin: ["staff", "audit", "terminals", "settlement"],
 };
 
 const routes = [];

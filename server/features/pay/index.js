@@ -1,2 +1,1 @@
 export { hashPayCode } from "./digits.js";
-export { endLiveCode } from "./outcome.js";

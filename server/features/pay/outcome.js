@@ -40,6 +40,3 @@ export async function endPayCode(ctx, userId, id) {
   await endCode(ctx, userId, id);
   return readPayCode(ctx, userId, id);
 }
-
-export const endLiveCode = ({ db }, cardId) =>
-  db.run("delete from live_pay_codes where card_id = $1", [cardId]);

@@ -1,9 +1,10 @@
 // An answer is a row of `till_answers`: a request's first outcome, with its entry's columns.
 import { refuse } from "../../platform/errors.js";
+import { refuseCoupon } from "../coupons/index.js";
 import { refuseMoney, toTransaction } from "../ledger/index.js";
 import { refuseTill } from "./refusals.js";
 
-const REFUSALS = { ...refuse, ...refuseMoney, ...refuseTill };
+const REFUSALS = { ...refuse, ...refuseCoupon, ...refuseMoney, ...refuseTill };
 
 export const refusalOf = (code, details) => REFUSALS[code](details ?? {});
 

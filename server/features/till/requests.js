@@ -1,5 +1,6 @@
 import { inTransaction } from "../../platform/database.js";
 import { found, Refusal } from "../../platform/errors.js";
+import { restoreCoupons } from "../coupons/index.js";
 import { undoEntry } from "../ledger/index.js";
 import { firstReply, replyTo } from "./answers.js";
 import { refuseTill } from "./refusals.js";
@@ -52,6 +53,7 @@ export const cancelRequest = (ctx, terminal, requestId) =>
     if (answer?.cancelled) return;
     if (answer?.kind === "refund") throw refuseTill.not_cancellable();
     if (answer?.id) await undoEntry(ctx, answer);
+    if (answer?.kind === "points") await restoreCoupons(ctx, answer.id);
     await ctx.db.run(
       `insert into till_requests (terminal_id, request_id, cancelled) values ($1, $2, true)
        on conflict (terminal_id, request_id) do update set cancelled = true`,

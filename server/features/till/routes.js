@@ -1,6 +1,7 @@
 import { refuse } from "../../platform/errors.js";
 import { languageOf } from "../../platform/language.js";
 import { integer, object, oneOf } from "../../platform/schemas.js";
+import { refuseCoupon } from "../coupons/index.js";
 import { refuseMoney, topUp, transactionSchema } from "../ledger/index.js";
 import { refund, takePayment } from "./payments.js";
 import { refuseTill } from "./refusals.js";
@@ -120,7 +121,7 @@ export default async function tillRoutes(app) {
     "/till/v1/sales",
     {
       onRequest: storeTerminal,
-      config: refusing(...OF_CARD, ...OF_REPLAY),
+      config: refusing(...OF_CARD, ...OF_REPLAY, refuseCoupon.coupon_not_valid),
       schema: {
         summary: "Mark a sale's coupons used and grant its loyalty points",
         body: schemas.saleBody,

@@ -9,8 +9,8 @@ import {
   oneOf,
   string,
   text,
-  uuid,
 } from "../../platform/schemas.js";
+import { readyCouponSchema } from "../coupons/index.js";
 
 const request_id = text(1, 64);
 const amount_yen = between(1, 10_000_000);
@@ -38,7 +38,7 @@ export const refundBody = object({ request_id, payment_id: text(1, 64), amount_y
 export const saleBody = object(
   { request_id, card_token },
   {
-    coupon_ids: { ...arrayOf(uuid, { maxItems: 100 }), default: [] },
+    coupon_ids: { ...arrayOf(text(1, 64), { maxItems: 100 }), default: [] },
     points: { ...between(0, 10_000_000), default: 0 },
   },
 );
@@ -49,7 +49,7 @@ export const lookupReply = object({
   card_token: string,
   balance_yen: integer,
   points: integer,
-  coupons: arrayOf(object({ id: uuid, promotion_code: nullable(string), discount_text: string })),
+  coupons: arrayOf(readyCouponSchema),
 });
 
 export const requestReply = object({

@@ -1,11 +1,11 @@
 import { violates } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { refuse } from "../../platform/errors.js";
 import { hashToken, randomToken } from "../../platform/keys.js";
 import { bearerOf } from "../../platform/requests.js";
 import { refuseTill } from "./refusals.js";
 
 /** A terminal for a store, or for the scheme's gateway when `store_id` is null. Only the key's hash is kept. */
-export async function issueTerminal({ db, clock }, { store_id, label = "" }) {
+export async function issueTerminal({ db, clock }, { store_id, label }) {
   const key = `till_${randomToken()}`;
   try {
     const { id } = await db.one(
@@ -20,12 +20,22 @@ export async function issueTerminal({ db, clock }, { store_id, label = "" }) {
   }
 }
 
-export const revokeTerminal = async ({ db, clock }, id) =>
-  found(
-    await db.one(
-      "update terminals set revoked_at = coalesce(revoked_at, $2) where id = $1 returning id",
-      [id, clock.now()],
-    ),
+export const revokeTerminal = ({ db, clock }, id) =>
+  db.run("update terminals set revoked_at = $2 where id = $1 and revoked_at is null", [
+    id,
+    clock.now(),
+  ]);
+
+const DESCRIBED = `select t.id, t.store_id, s.name as store_name, t.label, t.created_at, t.revoked_at
+  from terminals t left join stores s on s.id = t.store_id`;
+
+export const findTerminal = ({ db }, id) => db.one(`${DESCRIBED} where t.id = $1`, [id]);
+
+export const searchTerminals = ({ db }, { pattern, limit, offset }) =>
+  db.rows(
+    `${DESCRIBED} where normalize(concat_ws(' ', t.store_id, s.name, t.label), nfkc) ilike $1
+      order by t.id desc limit $2 offset $3`,
+    [pattern, limit, offset],
   );
 
 export function keyHashOf(request) {

@@ -1,0 +1,3 @@
+import { updateTotals } from "./totals.js";
+
+export default [{ name: "settlement-totals", cron: "*/5 * * * *", run: updateTotals }];
