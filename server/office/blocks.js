@@ -15,6 +15,8 @@ export const note = (text, tone = "plain") => shared("note", { text, tone });
 /** Something to copy that is shown only this once. */
 export const secret = (label, value) => shared("secret", { label, value });
 
+export const pictures = (urls) => shared("pictures", { urls });
+
 /** Each entry is `[label, value]`; a falsy one is left out. */
 export const facts = (...entries) => shared("facts", { entries: entries.filter(Boolean) });
 

@@ -8,6 +8,14 @@ import { say } from "./words.js";
 export const wrong = (name, text) =>
   new Refusal("wrong", { status: 400, ...text }, { field: name });
 
+/** For `.catch()`: a refusal that names no field, or the field `insteadOf`, is shown beside `name`. */
+export const blame =
+  (name, { insteadOf } = {}) =>
+  (error) => {
+    if (error instanceof Refusal && error.details.field === insteadOf) error.details.field = name;
+    throw error;
+  };
+
 export const asText = (sent) => (typeof sent === "string" ? sent : "");
 export const asList = (sent) => [sent ?? []].flat().filter((item) => item !== "");
 
@@ -84,8 +92,8 @@ const drawnAs = (name, kind) => kindOfField(`/office/views/fields/${name}`, kind
 
 /**
  * `field.text(label, options)` and its like. A field is required unless `optional`, and then reads
- * as `blank` (null by default) when left empty. Other options: `hint`; `initial`; `schema`, the
- * JSON Schema of the value; `refused`, what to say when a rule refuses this field; and `options`,
+ * as `blank` (null by default) when left empty. Other options: `hint`; `initial`; `width`, "half" or
+ * "third"; `schema`, the JSON Schema of the value; `refused`, what to say when a rule refuses this field; and `options`,
  * a list of `[value, label]`.
  */
 export const field = {

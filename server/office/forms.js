@@ -38,7 +38,7 @@ export function filter(request, fields, button = say("Show", "表示")) {
  * - `above(ctx, record)`, `below(ctx, record)`: optional blocks around the form.
  * - `prepare(ctx, values, about)`: optional slow work before the transaction; returns the values.
  * - `submit(ctx, values, about)`: makes the change, in one transaction with its audit row. `about`
- *   is `{record, request, staff}`. It returns `{target, detail?}` for the log, and either
+ *   is `{record, fields, typed, request, reply, staff}`. It returns `{target, detail?}` for the log, and either
  *   `redirect` (by default to the section) or `show`, a page that is drawn once.
  * - `button`, and `cancel(record)`, an address; `changesNothing` for a search or a preview, which
  *   gets no transaction and no audit row.
@@ -86,7 +86,14 @@ export function formPage(form) {
 
       let outcome;
       try {
-        outcome = await save(ctx, values, { record, request, reply, staff: request.staff });
+        outcome = await save(ctx, values, {
+          record,
+          fields,
+          typed,
+          request,
+          reply,
+          staff: request.staff,
+        });
       } catch (error) {
         const refusal = toRefusal(error, request);
         return refuseWith(refusal.status, problemsFrom(refusal, fields));

@@ -19,9 +19,22 @@
  * submit forms with `testing/office.js`.
  */
 export { audit } from "./audit.js";
-export { block, facts, heading, links, note, pagedTable, secret, table } from "./blocks.js";
+export {
+  block,
+  facts,
+  heading,
+  links,
+  note,
+  pagedTable,
+  pictures,
+  secret,
+  table,
+} from "./blocks.js";
+export { contentSection, describeChanges, STATE, stateOf, TITLE } from "./content.js";
 export { csvPage } from "./csv.js";
-export { field, wrong } from "./fields.js";
+export { asList, asText, blame, field, kindOfField, wrong } from "./fields.js";
 export { filter, formPage } from "./forms.js";
 export { page } from "./page.js";
+export { breachOf } from "./reading.js";
+export { PREFECTURE_OPTIONS, storePicker } from "./store-picker.js";
 export { say, yen } from "./words.js";

@@ -10,12 +10,13 @@ const REQUIRED = say("This is required.", "必須項目です。");
 const NOT_ACCEPTED = say("This is not a value that we can accept.", "この内容は登録できません。");
 
 const BOUNDS = {
-  minLength: (n) => say(`Use at least ${n} characters.`, `${n}文字以上で入力してください。`),
+  minLength: (n) =>
+    n === "1" ? REQUIRED : say(`Use at least ${n} characters.`, `${n}文字以上で入力してください。`),
   maxLength: (n) => say(`Use at most ${n} characters.`, `${n}文字以内で入力してください。`),
   minimum: (n) => say(`Enter ${n} or more.`, `${n}以上の値を入力してください。`),
   exclusiveMinimum: (n) => say(`Enter more than ${n}.`, `${n}より大きい値を入力してください。`),
   maximum: (n) => say(`Enter ${n} or less.`, `${n}以下の値を入力してください。`),
-  minItems: (n) => say(`At least ${n} are needed.`, `${n}件以上必要です。`),
+  minItems: (n) => say(`Give at least ${n}.`, `${n}件以上必要です。`),
   maxItems: (n) => say(`At most ${n} are allowed.`, `${n}件までです。`),
 };
 

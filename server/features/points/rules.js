@@ -11,7 +11,11 @@ export const listRankRules = ({ db }) =>
 
 function checkRule(rule, below) {
   const refuseField = (field, must) =>
-    refuse.invalid_request({ cause: `${field} of ${rule.rank} must ${must}`, field });
+    refuse.invalid_request({
+      cause: `${field} of ${rule.rank} must ${must}`,
+      field,
+      rank: rule.rank,
+    });
   if (!below && rule.min_points_3m !== 0) throw refuseField("min_points_3m", "be 0");
   if (below && rule.min_points_3m <= below.min_points_3m) {
     throw refuseField("min_points_3m", `be above ${below.rank}'s ${below.min_points_3m}`);

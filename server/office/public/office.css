@@ -1,6 +1,8 @@
 :root[data-theme="light"] {
   --pico-form-element-spacing-vertical: 0.6rem;
   --pico-form-element-spacing-horizontal: 0.9rem;
+  --pico-secondary-background: var(--pico-primary);
+  --pico-secondary-border: var(--pico-primary);
 }
 
 .office {
@@ -141,9 +143,24 @@ article:has(> dl) {
   flex: none;
 }
 
-.field,
-.card > .note {
-  margin-bottom: 1rem;
+.card {
+  display: grid;
+  grid-template-columns: repeat(6, minmax(0, 1fr));
+  gap: 1rem;
+}
+.card > * {
+  grid-column: span 6;
+}
+@media (min-width: 40rem) {
+  .card > .half {
+    grid-column: span 3;
+  }
+  .card > .third {
+    grid-column: span 2;
+  }
+}
+.third > label {
+  font-size: 0.85rem;
 }
 .field :is(input:not([type="checkbox"], [type="radio"]), select, textarea, fieldset) {
   margin-bottom: 0;
@@ -151,6 +168,9 @@ article:has(> dl) {
 .field > label,
 .field legend {
   font-weight: 600;
+}
+.field [type="checkbox"] {
+  border-radius: 4px;
 }
 .field fieldset {
   min-width: 0;
@@ -171,6 +191,79 @@ article:has(> dl) {
   display: inline-block;
   margin: 0 1.25rem 0 0;
   padding: 0.5rem 0;
+}
+
+.narrowing {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(11rem, 1fr));
+  gap: 0.5rem;
+  margin-bottom: 0.5rem;
+}
+fieldset .actions {
+  margin-bottom: 0.5rem;
+  font-size: 0.85rem;
+}
+fieldset .actions button {
+  padding: 0.7rem 1rem;
+  font-size: inherit;
+}
+.stores {
+  max-height: 17rem;
+  padding: 0.25rem 0.75rem;
+  border: 1px solid var(--pico-form-element-border-color);
+  border-radius: var(--pico-border-radius);
+  overflow-y: auto;
+}
+.field .stores label {
+  width: auto;
+  margin: 0;
+  padding: 0.55rem 0.2rem;
+  /* Only the rows in view are laid out, which keeps thousands of stores quick. */
+  content-visibility: auto;
+  contain-intrinsic-height: auto 1.5rem;
+}
+.stores [hidden] {
+  display: none;
+}
+.stores span {
+  font-size: 0.8rem;
+  color: var(--pico-muted-color);
+}
+
+.questions {
+  margin: 0;
+  padding: 0;
+  counter-reset: question;
+}
+.questions li {
+  margin-bottom: 0.75rem;
+  padding: 0.75rem 1rem 0.25rem;
+  border-radius: 16px;
+  background: var(--pico-background-color);
+  list-style: none;
+  counter-increment: question;
+}
+.questions li > label {
+  margin-bottom: 0.75rem;
+}
+.questions .number::after {
+  content: " " counter(question);
+}
+.questions li:has([value="text"]:checked) .options,
+fieldset:disabled .actions {
+  display: none;
+}
+
+.pictures {
+  display: flex;
+  gap: 0.75rem;
+  margin-bottom: 1rem;
+  overflow-x: auto;
+}
+.pictures img {
+  max-width: none;
+  height: 11rem;
+  border-radius: var(--pico-border-radius);
 }
 
 dl {
@@ -219,9 +312,17 @@ td:first-child:not(.time, .numeric) {
     padding-inline: 1rem;
   }
   .office > nav {
-    flex-direction: row;
+    flex-flow: row wrap;
     padding: 0.5rem 0.5rem 0;
-    overflow-x: auto;
-    white-space: nowrap;
+    font-size: 0.8rem;
+  }
+  .office > nav a {
+    padding: 0.85rem 0.6rem;
+    line-height: 1.4;
+  }
+  /* A wide table scrolls sideways inside its card instead of squeezing its text. */
+  table:has(th:nth-child(4)) {
+    width: max-content;
+    min-width: 100%;
   }
 }
