@@ -14,5 +14,7 @@ export const postSignOut = (data) => call({ method: "post", url: "/v1/auth/sign-
 
 export const patchMe = (data) => call({ method: "patch", url: "/v1/me", data });
 
+export const deleteMe = () => call({ method: "delete", url: "/v1/me" });
+
 export const putPassword = (password) =>
   call({ method: "put", url: "/v1/me/password", data: { password } });

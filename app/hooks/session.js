@@ -16,7 +16,8 @@ import { useStore } from "./useStore";
 
 /*
  * The one owner of who is signed in and which card this phone holds:
- * `{account: {token, id, email} or null, memberCard, memberCardError, ended: "expired" or "left", news}`.
+ * `{account: {token, id, email} or null, memberCard, memberCardError, ended, news}`.
+ * `ended` is how the last session ended: "expired", "left" or "deleted".
  * `news` is something for Home to announce once: "cardLinked" or "noPassword".
  */
 export const session = createStore({ account: null });

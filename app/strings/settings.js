@@ -2,13 +2,47 @@ import { inLanguage } from "./inLanguage";
 
 export default inLanguage({
   en: {
+    notifications: "Notifications",
+    toggles: {
+      notify_flyers: { title: "Flyers", caption: "When one of your stores has a new flyer" },
+      notify_news: { title: "News", caption: "Campaigns, events and your stores' notices" },
+      notify_coupons: { title: "Coupons", caption: "When a new coupon starts" },
+    },
     account: "Account",
+    everywhere: {
+      action: "Sign out everywhere",
+      title: "Sign out of every phone?",
+      message: "That includes this one. A pay code showing on any of them stops working.",
+    },
+    deletion: {
+      action: "Delete account",
+      title: "Delete your account for good?",
+      message:
+        "Your app points, rank, coupons, saved stores and survey answers are erased. Your card is unlinked. Its balance and loyalty points stay on it, and the plastic card still works.",
+    },
     signOut: "Sign out",
     signOutTitle: "Sign out of this phone?",
     signOutMessage: "Your member card leaves this phone. Your balance and points stay on the card.",
   },
   ja: {
+    notifications: "通知",
+    toggles: {
+      notify_flyers: { title: "チラシ", caption: "マイ店舗に新しいチラシが届いたとき" },
+      notify_news: { title: "お知らせ", caption: "キャンペーンやマイ店舗の情報" },
+      notify_coupons: { title: "クーポン", caption: "新しいクーポンが届いたとき" },
+    },
     account: "アカウント",
+    everywhere: {
+      action: "すべての端末からログアウト",
+      title: "すべての端末からログアウトしますか？",
+      message: "この端末も含みます。表示中の支払いコードは使えなくなります。",
+    },
+    deletion: {
+      action: "アカウントを削除",
+      title: "アカウントを削除しますか？",
+      message:
+        "アプリポイント、ランク、クーポン、マイ店舗、アンケートの回答は消去され、元に戻せません。カードの登録は解除されますが、残高とポイントはカードに残り、引き続き店頭でお使いいただけます。",
+    },
     signOut: "ログアウト",
     signOutTitle: "この端末からログアウトしますか？",
     signOutMessage: "会員証はこの端末から削除されます。残高とポイントはカードに残ります。",

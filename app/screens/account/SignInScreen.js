@@ -32,6 +32,7 @@ export default function SignInScreen({ navigation }) {
     <Page>
       <Greeting title={words.greeting} line={words.intro} />
       <Banner tint="warning" message={ended === "expired" && words.sessionEnded} />
+      <Banner tint="good" message={ended === "deleted" && words.accountDeleted} />
       <Card isForm>
         <Field
           {...email.props}

@@ -1,22 +1,23 @@
-import { useState } from "react";
 import { meRead } from "../../api/account";
-import Button from "../../components/Button";
 import Page from "../../components/Page";
+import ReadStatus from "../../components/ReadStatus";
 import Row from "../../components/Row";
 import RowGroup from "../../components/RowGroup";
-import Sheet from "../../components/Sheet";
-import { signOut, useSession } from "../../hooks/session";
+import { useSession } from "../../hooks/session";
 import { useRead } from "../../hooks/useRead";
 import accountWords from "../../strings/account";
 import common from "../../strings/common";
 import words from "../../strings/settings";
+import Notifications from "./Notifications";
+import WaysOut from "./WaysOut";
 
 export default function SettingsScreen({ navigation }) {
   const { account } = useSession();
   const me = useRead(meRead);
-  const [isLeaving, setLeaving] = useState(false);
   return (
     <Page title={common.settings}>
+      <ReadStatus read={me} />
+      {me.data ? <Notifications user={me.data} /> : null}
       <RowGroup title={words.account}>
         <Row icon="mail-outline" title={account.email} />
         <Row
@@ -25,22 +26,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate("Password")}
         />
       </RowGroup>
-      <Button
-        look="danger"
-        icon="log-out-outline"
-        label={words.signOut}
-        onPress={() => setLeaving(true)}
-      />
-      {isLeaving ? (
-        <Sheet
-          icon="log-out-outline"
-          tint="pink"
-          title={words.signOutTitle}
-          message={words.signOutMessage}
-          confirm={{ look: "danger", label: words.signOut, onPress: signOut }}
-          onClose={() => setLeaving(false)}
-        />
-      ) : null}
+      <WaysOut />
     </Page>
   );
 }

@@ -38,7 +38,8 @@ export default function SurveyForm({ survey, submit }) {
 
   function send() {
     setChecked(true);
-    if (missing.length > 0) return scrollRef.current.scrollTo({ y: tops.current.get(missing[0].id) });
+    if (missing.length > 0)
+      return scrollRef.current.scrollTo({ y: tops.current.get(missing[0].id) });
     submit.run(Object.fromEntries(questions.map((one) => [one.id, answerIn(draft, one)])));
   }
 
