@@ -1,7 +1,6 @@
 import { DAY, japanDate } from "../../platform/clock.js";
 import { inTransaction, violates } from "../../platform/database.js";
 import { found, refuse } from "../../platform/errors.js";
-import { PAGE_SIZE, readCursor, toPage } from "../../platform/paging.js";
 import { PAGE_IDS } from "./flyers.js";
 
 const KEPT_AFTER_END = 90 * DAY;
@@ -97,17 +96,15 @@ export const getFlyerEdition = async ({ db, clock }, id) =>
     ),
   );
 
-/** A page of editions for staff, newest first. */
-export async function listFlyerEditions({ db, clock }, cursor) {
-  const rows = await db.rows(
+/** Editions for staff whose title fits a LIKE pattern, newest first. */
+export const listFlyerEditions = ({ db, clock }, { pattern = "%", limit, offset } = {}) =>
+  db.rows(
     `select ${EDITION}, (select count(*) from flyers where edition_id = e.id) as store_count
        from flyer_editions e join flyer_uploads u using (file_id)
-      where $2::timestamptz is null or (e.published_at, e.id) < ($2, $3::uuid)
-      order by e.published_at desc, e.id desc limit ${PAGE_SIZE + 1}`,
-    [japanDate(clock.now()), ...readCursor(cursor, ["instant", "uuid"])],
+      where normalize(e.title, nfkc) ilike $2
+      order by e.published_at desc, e.id desc limit $3 offset $4`,
+    [japanDate(clock.now()), pattern, limit, offset],
   );
-  return toPage(rows, (edition) => [edition.published_at, edition.id]);
-}
 
 export const purgeEditions = ({ db, clock }) =>
   db.run("delete from flyer_editions where valid_to < $1", [

@@ -88,7 +88,7 @@ test("one edition is edited and withdrawn at all its stores, which keep their fl
   await updateFlyerEdition(ctx, id, { ...fields, ...changes, store_ids: [kept, added] });
   assert.deepEqual(await currentFlyers(ctx, kept), [{ ...before, ...changes }]);
   assert.deepEqual(await currentFlyers(ctx, dropped), []);
-  const listed = (await listFlyerEditions(ctx)).items.find((edition) => edition.id === id);
+  const listed = (await listFlyerEditions(ctx)).find((edition) => edition.id === id);
   assert.deepEqual([listed.status, listed.store_count], ["published", 2]);
 
   const { pages } = (await api.get(`/v1/flyers/${before.id}`)).body;
@@ -146,7 +146,7 @@ test("ended editions are purged with their files", async () => {
   const current = await api.make("flyers");
   await api.advance(2 * 86_400);
   await api.advance(86_400);
-  assert.equal((await listFlyerEditions(ctx)).items.length, 1);
+  assert.equal((await listFlyerEditions(ctx)).length, 1);
   assert.equal((await ctx.db.rows("select from files where not is_public")).length, 2);
   assert.deepEqual(await statusesOf([current.file_url, current.thumbnail_url]), [200, 200]);
 });

@@ -16,6 +16,7 @@ import { PDF_TYPE, PICTURE_TYPES } from "../../platform/uploads.js";
 import {
   createFlyerEdition,
   getFlyerEdition,
+  listFlyerEditions,
   updateFlyerEdition,
   withdrawFlyerEdition,
 } from "./editions.js";
@@ -84,7 +85,7 @@ export default contentSection({
   pages: { "/item/:id/pages/:page": flyerPage },
   columns: ({ clock }) => [
     { label: TITLE, value: (row) => row.title },
-    { label: STORES, value: (row) => row.stores, numeric: true },
+    { label: STORES, value: (row) => row.store_count, numeric: true },
     { label: PUBLISHED, value: (row) => row.published_on },
     { label: FROM, value: (row) => row.valid_from },
     { label: TO, value: (row) => row.valid_to },
@@ -94,13 +95,7 @@ export default contentSection({
         stateOf(japanDate(clock.now()), { withdrawn, from, to }),
     },
   ],
-  rows: ({ db }, { pattern, limit, offset }) =>
-    db.rows(
-      `select e.*, (select count(*) from flyers where edition_id = e.id) as stores
-         from flyer_editions e where normalize(title, nfkc) ilike $1
-        order by published_at desc, id limit $2 offset $3`,
-      [pattern, limit, offset],
-    ),
+  rows: listFlyerEditions,
   schema: editionInputSchema,
   above: (ctx, { id, page_ids }) => [
     pictures(page_ids.map((page) => `/office/flyers/item/${id}/pages/${page}`)),
