@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fakeScreen } from "expo-brightness";
 import { fakeWakeLocks } from "expo-keep-awake";
 import { fakeKeychain } from "expo-secure-store";
@@ -9,7 +9,9 @@ import {
   launch,
   launchSignedIn,
   moveApp,
+  PASSWORD,
   press,
+  signIn,
   quit,
   withDemo,
 } from "../../testing/phone";
@@ -44,9 +46,12 @@ describe("always there", () => {
   test.each([
     ["corrupt", () => fakeKeychain.entries.set("member-card", "{")],
     ["hollow", () => fakeKeychain.entries.set("member-card", '{"format":1,"value":{}}')],
-    ["unknown-format", () => fakeKeychain.entries.set("member-card", '{"format":99,"value":1}')],
+    [
+      "of an unknown format",
+      () => fakeKeychain.entries.set("member-card", '{"format":99,"value":1}'),
+    ],
     ["unreadable", () => fakeKeychain.unreadable.add("member-card")],
-  ])("a %s entry is fetched again", async (kind, damage) => {
+  ])("an entry that is %s is fetched again", async (kind, damage) => {
     const { card } = await withSavedCard();
     damage();
     await launch("card/member");
@@ -63,6 +68,75 @@ describe("always there", () => {
     await launch();
     await screen.findByText("Browse as a guest");
     await waitFor(() => expect(fakeKeychain.entries.size).toBe(0));
+  });
+});
+
+describe("is wiped", () => {
+  const expectGone = (member) =>
+    waitFor(async () => {
+      expect(await everythingStored()).not.toContain(member.card.card_number);
+      expect(await everythingStored()).not.toContain("12480");
+      expect(screen.queryByLabelText("Member barcode")).toBeNull();
+    });
+
+  async function signOut() {
+    await press("Settings");
+    await press("Sign out");
+    fireEvent.press((await screen.findAllByRole("button", { name: "Sign out" })).at(-1));
+    await screen.findByText("Welcome back");
+  }
+
+  test("by signing out, with no network too, and the next account sees none of it", async () => {
+    const member = await withSavedCard();
+    await demo.api.put("/demo/faults", { fail: "hang" });
+    await signOut();
+    await expectGone(member);
+    expect(fakeKeychain.entries.size).toBe(0);
+
+    await demo.api.put("/demo/faults", {});
+    await signIn(await demo.api.member({ password: PASSWORD }));
+    await press("Member card");
+    await screen.findByText("Your member card is needed");
+  });
+
+  test.each([
+    ["a 401", (api) => api.post("/v1/auth/sign-out", { everywhere: true })],
+    ["unlinking on another phone", (api) => api.delete("/v1/card")],
+  ])("by %s, on returning to the app", async (cause, elsewhere) => {
+    const member = await withSavedCard();
+    await press("Member card");
+    await barcode();
+    await moveApp(...AWAY);
+    await elsewhere(member.api);
+    await moveApp("active");
+    await expectGone(member);
+  });
+
+  test("by another card taking its place, even if that one cannot be fetched yet", async () => {
+    const member = await withSavedCard();
+    const { card_number, pin } = await demo.api.make("cards");
+    await member.api.delete("/v1/card");
+    await member.api.post("/v1/card", { card_number, pin });
+    await demo.api.put("/demo/faults", { fail: "error", path: "/v1/card/member" });
+    await press("Member card");
+    await expectGone(member);
+    await screen.findByText("That did not load");
+
+    await demo.api.put("/demo/faults", {});
+    await press("Try again");
+    await screen.findByText(inFours(card_number));
+  });
+
+  test("for good: a late reply does not bring it back", async () => {
+    await demo.api.put("/demo/faults", { delay_ms: 2000, path: "/v1/card/member" });
+    const member = await launchSignedIn(demo, { card: { balance_yen: 12_480 } });
+    await screen.findByText("¥12,480");
+    // The server never hears of the sign-out, so it still answers with the card.
+    await member.api.get("/v1/me");
+    await demo.api.put("/demo/faults", { fail: "hang", path: "/v1/auth" });
+    await signOut();
+    await new Promise((resolve) => setTimeout(resolve, 2500));
+    expect(await everythingStored()).not.toContain(member.card.card_number);
   });
 });
 
