@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The preview's barcode reader, which the export copies out of node_modules.
+config.resolver.assetExts.push("wasm");
+
 module.exports = config;

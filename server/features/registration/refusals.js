@@ -1,9 +1,7 @@
-import { inJapan, MINUTE } from "../../platform/clock.js";
+import { inJapan } from "../../platform/clock.js";
 import { defineRefusals } from "../../platform/errors.js";
 
-// Rounded up, so that the lock is over by the time that is named.
-const unlockTime = (until) =>
-  inJapan(new Date(Math.ceil(until / MINUTE) * MINUTE)).toFormat("HH:mm");
+const unlockTime = (until) => inJapan(until).toFormat("HH:mm");
 
 export const refuseCard = defineRefusals({
   wrong_card_or_pin: {

@@ -1,0 +1,88 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import Page from "../../components/Page";
+import { useScannedNumber } from "../../hooks/useCardScan";
+import common from "../../strings/common";
+import words from "../../strings/registration";
+import { CARD_DIGITS, PIN_DIGITS } from "../../utils/cardNumber";
+import CardPicture from "./CardPicture";
+import NumberField from "./NumberField";
+import PinBoxes from "./PinBoxes";
+
+function messageOf({ message, details: { support_contact: contact } }) {
+  return contact ? `${message}\n${words.support(contact)}` : message;
+}
+
+/** The number and PIN, for a `registration` from `useRegistration`. */
+export default function CardForm({ number, onNumber, registration, onScan }) {
+  const { isBusy, error, clearError, retry } = registration;
+  const [pin, setPin] = useState("");
+  const [wasChecked, setChecked] = useState(false);
+  const pinInput = useRef(null);
+  const scroll = useRef(null);
+
+  // The PIN and any refusal are at the bottom, where the keyboard would hide them.
+  const showEnd = useCallback(() => scroll.current?.scrollToEnd(), []);
+  useEffect(() => {
+    const opening = Keyboard.addListener("keyboardDidShow", () => {
+      if (pinInput.current.isFocused()) showEnd();
+    });
+    return () => opening.remove();
+  }, [showEnd]);
+  useEffect(() => {
+    if (error) requestAnimationFrame(showEnd);
+  }, [error, showEnd]);
+
+  useScannedNumber((scanned) => {
+    onNumber(scanned);
+    clearError();
+    pinInput.current.focus();
+  });
+
+  function changeNumber(digits) {
+    onNumber(digits);
+    if (digits !== number) clearError();
+  }
+
+  async function submit() {
+    if (isBusy) return;
+    const isWhole = number.length === CARD_DIGITS && pin.length === PIN_DIGITS;
+    setChecked(!isWhole);
+    if (!isWhole || (await registration.submit({ card_number: number, pin }))) return;
+    setPin("");
+  }
+
+  return (
+    <Page
+      title={common.registerCard}
+      scrollRef={scroll}
+      footer={<Button label={words.register} isBusy={isBusy} onPress={submit} />}
+    >
+      <CardPicture number={number} />
+      <Card isForm>
+        <NumberField
+          digits={number}
+          wasChecked={wasChecked}
+          onDigits={changeNumber}
+          onFilled={() => pinInput.current.focus()}
+        />
+        <Button look="outline" icon="scan-outline" label={words.scan} onPress={onScan} />
+        <PinBoxes
+          ref={pinInput}
+          pin={pin}
+          wasChecked={wasChecked}
+          onPin={setPin}
+          onFocus={showEnd}
+          onSubmit={submit}
+        />
+        <Banner message={error && messageOf(error)} />
+        {retry && !pin ? (
+          <Button look="outline" icon="refresh" label={common.tryAgain} onPress={retry} />
+        ) : null}
+      </Card>
+    </Page>
+  );
+}
