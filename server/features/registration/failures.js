@@ -37,12 +37,15 @@ export async function readCounts(ctx, { userId, cardNumber }, now = ctx.clock.no
   return countsAt(now, account, number);
 }
 
-/** The lock on an account or on the number that it was last refused, or null. */
-export async function currentLock(ctx, userId) {
+/** The counts of an account and of the number that it was last refused. */
+export async function readAccountCounts(ctx, userId, now = ctx.clock.now()) {
   const account = await accountRow(ctx, userId);
-  const number = account && (await numberRow(ctx, account.number_hash));
+  return countsAt(now, account, account && (await numberRow(ctx, account.number_hash)));
+}
+
+export async function currentLock(ctx, userId) {
   const now = ctx.clock.now();
-  return lockOf(countsAt(now, account, number), now);
+  return lockOf(await readAccountCounts(ctx, userId, now), now);
 }
 
 export const saveAccount = (ctx, userId, cardNumber, { failures, lock_until, failed_at, held }) =>
@@ -74,9 +77,17 @@ export const saveNumber = (ctx, cardNumber, number) =>
     ],
   );
 
-/** Clears an account's failures, lock and hold. */
+/**
+ * Clears an account's failures, lock and hold, and the lock of the number that it was last refused,
+ * which the same slips set. That number's longer count stands: it may be someone else's card.
+ */
 export const releaseAccount = ({ db }, userId) =>
-  db.run("delete from account_failures where user_id = $1", [userId]);
+  db.run(
+    `with released as (delete from account_failures where user_id = $1 returning number_hash)
+     update number_failures set failures = 0, lock_until = null
+      where number_hash in (select number_hash from released)`,
+    [userId],
+  );
 
 /** Clears a number's failures, lock and hold. */
 export const releaseNumber = (ctx, cardNumber) =>

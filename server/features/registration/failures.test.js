@@ -69,7 +69,7 @@ test("a number is locked whoever guessed, and leaves the account free for anothe
 test("a lock does not stop the card's owner from paying", async () => {
   const owner = await api.member({ card: { pin: "1111" } });
   assert.equal((await miss(await api.member(), owner.card, 5)).code, "locked");
-  assert.equal((await owner.api.get("/v1/card/snapshot")).status, 200);
+  assert.equal((await owner.api.post("/v1/pay-codes")).status, 201);
 });
 
 test("a right PIN clears the number's count but not the account's", async () => {

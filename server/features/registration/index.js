@@ -1,3 +1,2 @@
-export { readCounts, releaseAccount, releaseNumber } from "./failures.js";
+export { readAccountCounts, readCounts, releaseAccount, releaseNumber } from "./failures.js";
 export { freezeCard, linkCard, unlinkCard } from "./links.js";
-export { refuseCard } from "./refusals.js";

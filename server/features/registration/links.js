@@ -16,9 +16,8 @@ export const linkCard = (ctx, userId, cardId) =>
 /** Returns the id of the card that was linked, if any. Its live code goes with the link. */
 export const unlinkCard = (ctx, userId) => deleteLink(ctx, userId);
 
-/** Freezes or unfreezes a card. A replaced card stays frozen. */
-export const freezeCard = (ctx, cardId, frozen) =>
-  inTransaction(ctx, async (ctx) => {
-    const isChangeable = await setFrozen(ctx, cardId, frozen);
-    if (!isChangeable && !frozen) throw refuseCard.card_replaced();
-  });
+/** Freezes a card, which ends its live code, or unfreezes it. A replaced card stays frozen. */
+export async function freezeCard(ctx, cardId, frozen) {
+  const isChangeable = await setFrozen(ctx, cardId, frozen);
+  if (!isChangeable && !frozen) throw refuseCard.card_replaced();
+}

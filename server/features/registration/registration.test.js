@@ -61,6 +61,28 @@ test("unlinking leaves the money on the card, for whoever proves it next", async
   assert.equal((await next.api.get("/v1/card/snapshot")).body.balance_yen, 1500);
 });
 
+test("unlinking and freezing each end the live code for good", async () => {
+  const member = await api.member({ card: {} });
+  for (const [end, undo] of [
+    [() => member.api.delete("/v1/card"), () => register(member, member.card)],
+    [() => freeze(member.card, true), () => freeze(member.card, false)],
+  ]) {
+    const { id } = (await member.api.post("/v1/pay-codes")).body;
+    const status = async () => (await member.api.get(`/v1/pay-codes/${id}?wait=0`)).body.status;
+    assert.equal(await status(), "issued");
+    await end();
+    await undo();
+    assert.equal(await status(), "expired");
+  }
+});
+
+test("registering pays the member's referrer", async () => {
+  const [referrer, friend] = [await api.member(), await api.member()];
+  await friend.api.post("/v1/referral", { code: referrer.user.referral_code });
+  await register(friend, await api.make("cards"));
+  assert.equal((await referrer.api.get("/v1/points")).body.balance, 50);
+});
+
 test("a malformed number or PIN costs no attempt", async () => {
   const [member, card] = [await api.member(), await api.make("cards", { pin: "1111" })];
   for (const malformed of [
