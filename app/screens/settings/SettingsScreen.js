@@ -8,6 +8,7 @@ import { useRead } from "../../hooks/useRead";
 import accountWords from "../../strings/account";
 import common from "../../strings/common";
 import words from "../../strings/settings";
+import CardSettings from "../card/CardSettings";
 import Notifications from "./Notifications";
 import WaysOut from "./WaysOut";
 
@@ -18,6 +19,7 @@ export default function SettingsScreen({ navigation }) {
     <Page title={common.settings}>
       <ReadStatus read={me} />
       {me.data ? <Notifications user={me.data} /> : null}
+      <CardSettings />
       <RowGroup title={words.account}>
         <Row icon="mail-outline" title={account.email} />
         <Row
