@@ -40,7 +40,10 @@ const overview = page(async (ctx, request) => {
         ],
       ),
       links(
-        card && { label: say("Open the card and its ledger", "カードと明細"), href: cardPath(card) },
+        card && {
+          label: say("Open the card and its ledger", "カードと明細"),
+          href: cardPath(card),
+        },
         card && { label: UNLINK, href: `${cardPath(card)}/unlink` },
         (account.held || account.failed_at.length > 0 || number.lock_until) &&
           to(RELEASE, "release"),
