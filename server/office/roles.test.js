@@ -13,9 +13,9 @@ after(() => server.close());
 const OWNERS = {
   guest: ["sign-in"],
   staff: ["", "password", "sign-out"],
-  content: ["flyers", "news", "coupons", "surveys", "brands", "stores", "ranks"],
+  content: ["flyers", "news", "coupons", "surveys", "brands", "stores", "ranks", "import-stores"],
   support: ["support"],
-  admin: ["staff", "audit", "terminals", "settlement"],
+  admin: ["staff", "audit", "terminals", "settlement", "import-cards"],
 };
 
 const routes = [];

@@ -36,7 +36,7 @@ async function readRecords(bytes, kind, onProgress) {
         problems.push({ row: number, ...problem });
       }
     }
-    await onProgress(done, total);
+    onProgress(done, total);
   }
   return { entries: [...good.values()], problems };
 }
@@ -46,7 +46,7 @@ async function readRecords(bytes, kind, onProgress) {
  * in `batches`, how many there are (`count`) and exist already (`known`), and the bad rows'
  * `problems`. A repeated row counts once; of rows that disagree about one record, none is taken.
  */
-export async function checkFile(ctx, kindName, bytes, { onProgress, ...fillIns }) {
+export async function checkFile(ctx, kindName, bytes, { onProgress = () => {}, ...fillIns } = {}) {
   const kind = await KINDS[kindName].rowsOf(ctx, fillIns);
   const { entries, problems } = await readRecords(bytes, kind, onProgress);
   const shared = kind.problemOfAll?.(entries.map(({ record }) => record));

@@ -12,10 +12,7 @@ const { ctx, close } = await startServer();
 after(close);
 
 async function check(kind, file, fillIns) {
-  const { batches, problems } = await checkFile(ctx, kind, Buffer.from(file), {
-    onProgress() {},
-    ...fillIns,
-  });
+  const { batches, problems } = await checkFile(ctx, kind, Buffer.from(file), fillIns);
   return { records: batches.flat(), problems: problems.map(({ row, cause }) => `${row} ${cause}`) };
 }
 
