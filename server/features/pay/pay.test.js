@@ -69,6 +69,21 @@ test("a waiting phone hears of a decline, keeps its code, then hears of the paym
   assertRefused(await till.pay({ code, amount_yen: 1 }), 422, "code_used");
 });
 
+test("more phones wait than there are connections, and each hears only of its own code", async () => {
+  const members = await Promise.all(Array.from({ length: 24 }, shopper));
+  const codes = await Promise.all(members.map((member) => member.showCode()));
+  async function hear({ api }, n) {
+    const { body } = await api.get(`${codes[n].path}?wait=8`);
+    return body.status === "issued" ? hear({ api }, n) : body.payment.amount_yen;
+  }
+  const hearing = Promise.all(members.map(hear));
+  for (const [n, { code }] of codes.entries()) await till.pay({ code, amount_yen: n + 1 });
+  assert.deepEqual(
+    await hearing,
+    codes.map((_, n) => -n - 1),
+  );
+});
+
 test("a wait ends by itself, and is bounded", async () => {
   const member = await shopper();
   const { path } = await member.showCode();

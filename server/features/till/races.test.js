@@ -1,11 +1,14 @@
 import assert from "node:assert/strict";
 import { after, afterEach, before, describe, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { inTransaction } from "../../platform/database.js";
+import { hashToken } from "../../platform/keys.js";
 import { onlyOnPostgres } from "../../testing/databases.js";
 import { startServer } from "../../testing/servers.js";
 import { assertLedgerSound, cardHolder, openTill, tillWith } from "../../testing/tills.js";
 import { startSession } from "../accounts/index.js";
 import { findCard, replaceCard } from "../ledger/index.js";
+import { takePayment } from "./payments.js";
 
 const ROUNDS = 12;
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, n) => work(n)));
@@ -155,11 +158,35 @@ describe("two instances on one database", onlyOnPostgres, () => {
     });
   }
 
-  const { "a sign-out": signOut, "an unlink": unlink, "a freeze": freeze } = endings;
-  test("a code asked for during a sign-out, unlink or freeze is refused or ended", async () => {
-    for (let round = 0; round < ROUNDS * 3; round++) {
+  test("whatever ends a code waits for a payment that has yet to commit", async () => {
+    const expiry = () => two.api.advance(300);
+    for (const [ending, end] of Object.entries({ ...endings, expiry })) {
       const member = await shopper();
-      const end = [signOut, unlink, freeze][Math.floor(round / ROUNDS)];
+      const { code, path } = await member.showCode();
+      const laterPhone = two.api.as(await startSession(one.ctx, member.user.id));
+      const call = { requestId: ending, bodyHash: Buffer.alloc(32), language: "en" };
+      let telling;
+      const paid = await inTransaction(one.ctx, async (ctx) => {
+        const reply = await takePayment(ctx, hashToken(tills[0].key), call, {
+          code,
+          amount_yen: 1,
+        });
+        const ended = end(two.api.as(member.token), { path, ...member.plastic });
+        telling = ended.then(() => laterPhone.get(path));
+        await sleep(150);
+        return reply;
+      });
+      assert.equal((await telling).body.payment?.id, paid.body.id, ending);
+    }
+    await one.api.advance(300);
+  });
+
+  const { "a sign-out": signOut, "an unlink": unlink, "a freeze": freeze } = endings;
+  const deletion = (phone) => phone.delete("/v1/me");
+  test("a code asked for during a sign-out, unlink, freeze or deletion is refused or ended", async () => {
+    for (let round = 0; round < ROUNDS * 4; round++) {
+      const member = await shopper();
+      const end = [signOut, unlink, freeze, deletion][Math.floor(round / ROUNDS)];
       const [issued, ended] = await race(
         round,
         () => member.api.post("/v1/pay-codes"),
