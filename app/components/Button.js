@@ -17,6 +17,7 @@ const LOOKS = {
 export default function Button({
   label,
   name,
+  hint,
   look = "solid",
   icon,
   isBusy,
@@ -28,6 +29,7 @@ export default function Button({
   return (
     <Touch
       label={name ?? label}
+      accessibilityHint={hint}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={onPress}

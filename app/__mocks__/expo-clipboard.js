@@ -1,0 +1,6 @@
+export const fakeClipboard = { text: "" };
+
+export async function setStringAsync(text) {
+  fakeClipboard.text = text;
+  return true;
+}
