@@ -66,11 +66,17 @@ export async function restoreSession() {
   await restoreEntry(home);
 }
 
+let signingOut;
+const tellServerOfSignOut = () => (signingOut = postSignOut({}).catch(() => {}));
+
+/** A sign-out clears the push token on the server, so a new token has to wait for it. */
+export const afterSignOut = () => signingOut;
+
 export function beginSession({ token, user }) {
   const account = { token, id: user.id, email: user.email };
   if (session.get().account?.id === user.id) {
     // The same person proved themselves again, so the older session has no further use.
-    postSignOut().catch(() => {});
+    tellServerOfSignOut();
     become({ ...session.get(), account });
   } else {
     wipeSavedAccount();
@@ -90,7 +96,7 @@ export function endSession(ended = "left") {
 
 /** Works with no network too: the phone is wiped whether or not the server hears of it. */
 export function signOut() {
-  postSignOut().catch(() => {});
+  tellServerOfSignOut();
   endSession();
 }
 

@@ -10,6 +10,7 @@ import { usePreference } from "../hooks/usePreference";
 import words from "../strings/common";
 import { colors } from "../theme";
 import { createLinking } from "./linking";
+import PushListener from "./PushListener";
 import { stackRoutes } from "./routes";
 import { screensOf } from "./screensOf";
 import Tabs from "./Tabs";
@@ -44,6 +45,7 @@ export default function AppNavigator() {
           {screensOf(Stack.Screen, routes)}
         </Stack.Group>
       </Stack.Navigator>
+      <PushListener />
     </NavigationContainer>
   );
 }

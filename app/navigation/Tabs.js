@@ -1,6 +1,7 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import PushNotice from "../screens/flyers/PushNotice";
 import BottomBar from "./BottomBar";
 import { tabRoutes } from "./routes";
 import { screensOf } from "./screensOf";
@@ -34,6 +35,7 @@ function TabNavigator(props) {
             {descriptors[key].render()}
           </View>
         ))}
+      <PushNotice />
       <BottomBar current={current.name} onOpen={navigation.navigate} />
     </NavigationContent>
   );

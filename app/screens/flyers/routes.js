@@ -1,1 +1,10 @@
-export default [];
+export default [
+  {
+    name: "Flyer",
+    path: "flyers/:id",
+    // A sideways drag moves the flyer; only one from the screen's edge goes back.
+    options: { fullScreenGestureEnabled: false },
+    load: () => require("./FlyerScreen").default,
+  },
+  { name: "FlyerPdf", load: () => require("./FlyerPdfScreen").default },
+];

@@ -1,11 +1,12 @@
-import { DAY } from "../../platform/clock.js";
+import { DAY, japanDate } from "../../platform/clock.js";
 import { PAGE_SIZE, readCursor, toPage } from "../../platform/paging.js";
 import { IS_CANCELLED } from "./broadcasts.js";
 
 const KEPT_FOR = 14 * DAY;
 const PURGE_BATCH = 10_000;
 
-async function listPushes(db, condition, userId, cursor) {
+async function listPushes({ db, clock }, condition, userId, cursor) {
+  const today = japanDate(clock.now());
   const [beforeId] = readCursor(cursor, ["integer"]);
   const rows = await db.rows(
     `select id, user_id, kind, title, body, data, created_at, sent_at from pushes p
@@ -15,17 +16,17 @@ async function listPushes(db, condition, userId, cursor) {
   return toPage(
     rows,
     ({ id }) => [id],
-    (push) => ({ ...push, id: String(push.id) }),
+    (push) => ({ ...push, id: String(push.id), is_today: japanDate(push.created_at) === today }),
   );
 }
 
 /** A user's pushes, newest first, whether or not the relay has taken them yet. */
-export const listInbox = ({ db }, userId, cursor) =>
-  listPushes(db, `user_id = $1 and not ${IS_CANCELLED("p")}`, userId, cursor);
+export const listInbox = (ctx, userId, cursor) =>
+  listPushes(ctx, `user_id = $1 and not ${IS_CANCELLED("p")}`, userId, cursor);
 
 /** The pushes that count as sent, to one user or to anyone. */
-export const listSentPushes = ({ db }, userId, cursor) =>
-  listPushes(db, "user_id = coalesce($1, user_id) and sent_at is not null", userId, cursor);
+export const listSentPushes = (ctx, userId, cursor) =>
+  listPushes(ctx, "user_id = coalesce($1, user_id) and sent_at is not null", userId, cursor);
 
 export async function purgePushes({ db, clock }) {
   let deleted;

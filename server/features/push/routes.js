@@ -1,4 +1,13 @@
-import { arrayOf, cursor, instant, listOf, object, oneOf, string } from "../../platform/schemas.js";
+import {
+  arrayOf,
+  boolean,
+  cursor,
+  instant,
+  listOf,
+  object,
+  oneOf,
+  string,
+} from "../../platform/schemas.js";
 import { listInbox } from "./inbox.js";
 
 const pushSchema = object({
@@ -14,6 +23,7 @@ const pushSchema = object({
     additionalProperties: true,
   },
   created_at: instant,
+  is_today: boolean,
 });
 
 export default async function pushRoutes(app) {

@@ -1,0 +1,1 @@
+export const flyerRead = (id) => ({ url: `/v1/flyers/${encodeURIComponent(id)}` });

@@ -1,0 +1,1 @@
+export const inboxRead = { url: "/v1/push/inbox" };

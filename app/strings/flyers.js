@@ -1,0 +1,38 @@
+import { inLanguage } from "./inLanguage";
+
+export default inLanguage({
+  en: {
+    flyer: "Flyer",
+    valid: (range) => `Valid ${range}`,
+    page: (number, count) => `Page ${number} of ${count}`,
+    previousPage: "Previous page",
+    nextPage: "Next page",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
+    openPdf: "Open the original PDF",
+    pdfFailed: "The PDF could not be opened.",
+    pageFailed: "This page did not load",
+    goneTitle: "This flyer is not available",
+    goneMessage: "It has ended or been withdrawn. A store's page shows its current flyers.",
+    findStore: "Find a store",
+    dismiss: "Dismiss notification",
+    channel: "Flyers, news and coupons",
+  },
+  ja: {
+    flyer: "チラシ",
+    valid: (range) => `期間 ${range}`,
+    page: (number, count) => `${count}ページ中 ${number}ページ目`,
+    previousPage: "前のページ",
+    nextPage: "次のページ",
+    zoomIn: "拡大",
+    zoomOut: "縮小",
+    openPdf: "元のPDFを開く",
+    pdfFailed: "PDFを開けませんでした。",
+    pageFailed: "ページを読み込めませんでした",
+    goneTitle: "このチラシは表示できません",
+    goneMessage: "掲載が終了しました。最新のチラシは店舗のページでご覧いただけます。",
+    findStore: "店舗を探す",
+    dismiss: "通知を閉じる",
+    channel: "チラシ・お知らせ・クーポン",
+  },
+});
