@@ -13,6 +13,11 @@ export default inLanguage({
     cardEnding: (digits) => `Card ending ${digits}`,
     noCard: "See your balance and pay with your phone.",
     guest: "Carry your member card in your phone.",
+    findStore: "Find your store",
+    whySaveStore: "Save a store to see its flyers and notices here.",
+    flyer: (dates) => `Flyer · ${dates}`,
+    noFlyer: "No flyer just now",
+    noNews: "No news just now",
     cardLinked: "Your card is registered and ready to use.",
   },
   ja: {
@@ -27,6 +32,11 @@ export default inLanguage({
     cardEnding: (digits) => `カード番号の下4桁 ${digits}`,
     noCard: "残高の確認もお支払いも、スマホひとつで。",
     guest: "会員カードをスマホで持ち歩けます。",
+    findStore: "お店を探す",
+    whySaveStore: "マイ店舗に登録すると、チラシやお知らせがここに表示されます。",
+    flyer: (dates) => `チラシ・${dates}`,
+    noFlyer: "現在チラシはありません",
+    noNews: "現在お知らせはありません",
     cardLinked: "カードを登録しました。すぐにお使いいただけます。",
   },
 });

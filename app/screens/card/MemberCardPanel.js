@@ -60,6 +60,7 @@ function Figures({ snapshot, home }) {
   const rows = [
     [common.balance, unlessHidden(yen(snapshot.balance_yen))],
     [common.points, unlessHidden(withCommas(snapshot.points))],
+    [words.couponsReady, String(home.data.coupons_ready)],
   ];
   return (
     <>

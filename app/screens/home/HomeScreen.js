@@ -2,12 +2,18 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import PullToRefresh from "../../components/PullToRefresh";
 import { useCard } from "../../hooks/useCard";
 import { colors, space } from "../../theme";
+import FrozenBanner from "../card/FrozenBanner";
+import RankBlock from "../points/RankBlock";
 import Announcement from "./Announcement";
 import CardBlock from "./CardBlock";
+import MoreLinks from "./MoreLinks";
+import NewsFeed from "./NewsFeed";
 import Shortcuts from "./Shortcuts";
+import StoreStrip from "./StoreStrip";
 
-export default function HomeScreen() {
+export default function HomeScreen({ navigation }) {
   const card = useCard();
+  const { data } = card.home;
   return (
     <ScrollView
       style={styles.page}
@@ -17,6 +23,13 @@ export default function HomeScreen() {
       <Shortcuts />
       <View style={styles.sections}>
         <Announcement />
+        <FrozenBanner card={card} />
+        {data ? (
+          <RankBlock points={data.points} onPress={() => navigation.navigate("AppPoints")} />
+        ) : null}
+        {data?.card ? <StoreStrip myStores={data.my_stores} /> : null}
+        <NewsFeed home={card.home} />
+        <MoreLinks />
       </View>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import IconTile from "../../components/IconTile";
 import Touch from "../../components/Touch";
 import Txt from "../../components/Txt";
@@ -20,6 +20,7 @@ const SHORTCUTS = [
 
 export default function Shortcuts() {
   const navigation = useNavigation();
+  const isNarrow = useWindowDimensions().width < 360;
   return (
     <View style={styles.strip}>
       {SHORTCUTS.map(({ label, icon, tint, opens }) => (
@@ -30,7 +31,7 @@ export default function Shortcuts() {
           style={styles.shortcut}
         >
           <IconTile icon={icon} tint={tint} size={50} />
-          <Txt kind="label" center maxFontSizeMultiplier={1.4}>
+          <Txt kind={isNarrow ? "tab" : "label"} center maxFontSizeMultiplier={1.4}>
             {label}
           </Txt>
         </Touch>
@@ -43,7 +44,7 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: "row",
     paddingVertical: 14,
-    paddingHorizontal: space.tight,
+    paddingHorizontal: 2,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.card,
