@@ -42,9 +42,9 @@ export default inLanguage({
     noRecentData: "過去30日間の記録はありません。",
     trend: (name, first, last) => `${name}は${first}から${last}になりました`,
     staysHere: "端末のヘルスケアデータを表示しています。端末の外に送信されることはありません。",
-    deniedTitle: "読み取りが許可されていません",
+    deniedTitle: "許可が必要です",
     denied: "設定でヘルスケアデータの読み取りを許可してから、この画面に戻ってください。",
-    unsupportedTitle: "この端末ではご利用いただけません",
+    unsupportedTitle: "この端末は非対応です",
     unsupported:
       "読み取れるヘルスケア機能がありません。OSのアップデートをご確認ください。Androidではヘルスコネクトも必要です。",
     unknown:

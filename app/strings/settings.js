@@ -29,17 +29,17 @@ export default inLanguage({
     toggles: {
       notify_flyers: { title: "チラシ", caption: "マイ店舗に新しいチラシが届いたとき" },
       notify_news: { title: "お知らせ", caption: "キャンペーンやマイ店舗の情報" },
-      notify_coupons: { title: "クーポン", caption: "新しいクーポンが届いたとき" },
+      notify_coupons: { title: "クーポン", caption: "新着クーポンのご案内" },
     },
     account: "アカウント",
     everywhere: {
-      action: "すべての端末からログアウト",
+      action: "全端末からログアウト",
       title: "すべての端末からログアウトしますか？",
       message: "この端末も含みます。表示中の支払いコードは使えなくなります。",
     },
     deletion: {
       action: "アカウントを削除",
-      title: "アカウントを削除しますか？",
+      title: "本当に削除しますか？",
       message:
         "アプリポイント、ランク、クーポン、マイ店舗、アンケートの回答は消去され、元に戻せません。カードの登録は解除されますが、残高とポイントはカードに残り、引き続き店頭でお使いいただけます。",
     },

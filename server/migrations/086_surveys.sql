@@ -17,7 +17,7 @@ create table survey_answers (
   user_id uuid not null references users on delete cascade,
   questions_hash text not null,
   answers jsonb not null,
-  submitted_at timestamptz not null,
+  submitted_at timestamptz(3) not null,
   primary key (user_id, survey_id),
   constraint answered_questions_are_frozen
     foreign key (survey_id, questions_hash) references surveys (id, questions_hash)
