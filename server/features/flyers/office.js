@@ -58,12 +58,17 @@ async function fields(ctx, edition) {
   };
 }
 
+/** Staff choose only a day. Today's flyers keep their time, so that the newest comes first. */
+function publishedAt({ clock }, day, edition) {
+  if (day === edition?.published_on) return edition.published_at;
+  return day === japanDate(clock.now()) ? clock.now() : japanSpan(day, "day")[0];
+}
+
 async function prepare(ctx, { file, ...values }, { record }) {
   const file_id = file
     ? await saveFlyerUpload(ctx, file.bytes).catch(blame("file"))
     : record.file_id;
-  const [published_at] = japanSpan(values.published_on, "day");
-  return { ...values, file_id, published_at };
+  return { ...values, file_id, published_at: publishedAt(ctx, values.published_on, record) };
 }
 
 const blameTheDate = blame("published_on", { insteadOf: "published_at" });

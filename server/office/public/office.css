@@ -218,14 +218,12 @@ fieldset .actions button {
   width: auto;
   margin: 0;
   padding: 0.55rem 0.2rem;
-  /* Only the rows in view are laid out, which keeps thousands of stores quick. */
-  content-visibility: auto;
-  contain-intrinsic-height: auto 1.5rem;
 }
 .stores [hidden] {
   display: none;
 }
 .stores span {
+  display: inline-block;
   font-size: 0.8rem;
   color: var(--pico-muted-color);
 }
@@ -268,7 +266,7 @@ fieldset:disabled .actions {
 
 dl {
   display: grid;
-  grid-template-columns: fit-content(45%) 1fr;
+  grid-template-columns: fit-content(60%) 1fr;
   gap: 0.4rem 1.5rem;
   margin: 0;
 }

@@ -1,42 +1,70 @@
+// Thousands of checkboxes would freeze the page, so the choice lives in a set and few rows are drawn.
+const ROWS_AT_A_TIME = 100;
+
 const fold = (text) => text.normalize("NFKC").toLowerCase();
+const create = (tag, properties) => Object.assign(document.createElement(tag), properties);
 
 const picker = document.querySelector(".picker");
-const control = (name) => picker.querySelector(`[data-narrow="${name}"]`);
-const stores = [...picker.querySelectorAll(".stores label")].map((label) => {
-  const input = label.querySelector("input");
-  return { label, input, ...label.dataset, text: fold(`${label.textContent} ${input.value}`) };
-});
-let matches = stores;
+const { name, type } = picker.dataset;
+const [rows, more, output, sent] = [".rows", ".more", "output", ".chosen"].map((selector) =>
+  picker.querySelector(selector),
+);
+const control = (what) => picker.querySelector(`[data-narrow="${what}"]`);
+
+const stores = JSON.parse(picker.dataset.stores).map((store) => ({
+  ...store,
+  text: fold([store.name, store.brand_name, store.city, store.id].join(" ")),
+}));
+const wasSent = new Set([...sent.children].map((input) => input.value));
+const chosen = new Set(stores.map(({ id }) => id).filter((id) => wasSent.has(id)));
+let matches;
 
 function showCounts() {
-  const output = picker.querySelector("output");
   output.value = output.dataset.words
     .replace("{matches}", matches.length.toLocaleString("en"))
-    .replace("{chosen}", stores.filter(({ input }) => input.checked).length.toLocaleString("en"));
+    .replace("{chosen}", chosen.size.toLocaleString("en"));
+}
+
+function drawMore() {
+  const drawn = rows.children.length;
+  for (const store of matches.slice(drawn, drawn + ROWS_AT_A_TIME)) {
+    const label = create("label");
+    label.append(
+      create("input", { type, name: "picked", value: store.id, checked: chosen.has(store.id) }),
+      `${store.name} `,
+      create("span", { textContent: `${store.brand_name} ${store.city}` }),
+    );
+    rows.append(label);
+  }
+  more.hidden = rows.children.length === matches.length;
 }
 
 function narrow() {
   const words = fold(control("words").value).split(/\s+/);
-  const wanted = ["brand", "prefecture"]
-    .map((name) => [name, control(name).value])
-    .filter(([, value]) => value);
-  const fits = (store) =>
-    wanted.every(([name, value]) => store[name] === value) &&
-    words.every((word) => store.text.includes(word));
-  // Hidden stores keep their ticks, so a choice can be built up over several searches.
-  for (const store of stores) store.label.hidden = !fits(store);
-  matches = stores.filter(({ label }) => !label.hidden);
+  const allows = (what, value) => ["", String(value)].includes(control(what).value);
+  matches = stores
+    .filter(
+      (store) => allows("brand", store.brand_id) && allows("prefecture", store.prefecture_code),
+    )
+    .filter((store) => words.every((word) => store.text.includes(word)))
+    .sort((a, b) => chosen.has(b.id) - chosen.has(a.id));
+  rows.replaceChildren();
+  drawMore();
+  showCounts();
 }
 
 picker.addEventListener("input", ({ target }) => {
-  if (target.dataset.narrow) narrow();
+  if (target.dataset.narrow) return narrow();
+  if (type === "radio") chosen.clear();
+  if (target.value) chosen[target.checked ? "add" : "delete"](target.value);
   showCounts();
 });
 
 picker.addEventListener("click", ({ target }) => {
+  if (target === more) drawMore();
   if (!target.dataset.tick) return;
-  for (const { input } of matches) input.checked = target.dataset.tick === "all";
-  showCounts();
+  for (const { id } of matches) chosen[target.dataset.tick === "all" ? "add" : "delete"](id);
+  narrow();
 });
 
 // Enter in the search box would otherwise publish the form.
@@ -44,4 +72,10 @@ control("words").addEventListener("keydown", (event) => {
   if (event.key === "Enter" && !event.isComposing) event.preventDefault();
 });
 
-showCounts();
+// Until here the server's hidden inputs stood in, so a page whose script fails loses no store.
+sent.remove();
+picker.form.addEventListener("formdata", ({ formData }) => {
+  for (const id of chosen) formData.append(name, id);
+});
+
+narrow();
