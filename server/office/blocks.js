@@ -20,7 +20,7 @@ export const pictures = (urls) => shared("pictures", { urls });
 /** Each entry is `[label, value]`; a falsy one is left out. */
 export const facts = (...entries) => shared("facts", { entries: entries.filter(Boolean) });
 
-/** Buttons, each `{label, href}`. With `post: {name: value}` it submits those values to `href`. */
+/** Links drawn as buttons, each `{label, href}`; a falsy one is left out. */
 export const links = (...entries) => shared("links", { entries: entries.filter(Boolean) });
 
 /**
