@@ -25,10 +25,9 @@ export const links = (...entries) => shared("links", { entries: entries.filter(B
 
 /**
  * A column is `{label, value: (row) => …, href?: (row) => …, numeric?}`. A value is a string, a
- * `say()`, a number, a flag or a Date. `total` is one more row, set off at the foot.
+ * `say()`, a number, a flag or a Date. `empty` is shown when there are no rows.
  */
-export const table = (columns, rows, { total, empty } = {}) =>
-  shared("table", { columns, rows, total, empty });
+export const table = (columns, rows, { empty } = {}) => shared("table", { columns, rows, empty });
 
 const single = (value) => (typeof value === "string" ? value : "");
 

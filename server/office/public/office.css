@@ -297,9 +297,6 @@ td:first-child:not(.time, .numeric) {
   text-align: right;
   font-variant-numeric: tabular-nums;
 }
-.total td {
-  font-weight: 600;
-}
 
 @media (max-width: 50rem) {
   .office {
