@@ -58,6 +58,9 @@ test("a failed Use can be retried, and used and expired coupons move to the othe
   const coupon_ids = coupons.map(({ id }) => id);
   await till.post("/till/v1/sales", { request_id: "1", card_token, coupon_ids, points: 0 });
   await api.advance(3600);
+  await button(couponCard(page, "Bread"), "Use").click();
+  await text(page.getByRole("dialog"), "This coupon is not available now.").waitFor();
+  await button(page, "OK").click();
   await tab(page, "Used").click();
   await text(couponCard(page, "Milk"), /^Used on /).waitFor();
   await text(couponCard(page, "Bread"), "Expired").waitFor();

@@ -20,7 +20,7 @@ export default inLanguage({
   },
   ja: {
     yourCode: "あなたの紹介コード",
-    offer: (points) => `お友だちがコードを入力してカードを登録すると、あなたに${points}を進呈。`,
+    offer: (points) => `お友だちがコードを入力してカードを登録すると、${points}がもらえます。`,
     copy: "コピー",
     copied: "コードをコピーしました。",
     notCopied: "コピーできませんでした。コードを長押しして選択してください。",

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { couponsRead, postActivation } from "../../api/coupons";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
@@ -6,6 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import Page from "../../components/Page";
 import PagedList from "../../components/PagedList";
 import Pills from "../../components/Pills";
+import Sheet from "../../components/Sheet";
 import Txt from "../../components/Txt";
 import { useList } from "../../hooks/useList";
 import { useWrite } from "../../hooks/useWrite";
@@ -26,6 +27,7 @@ const EMPTY = {
 
 export default function CouponsScreen() {
   const [tab, setTab] = useState("active");
+  const [refusal, setRefusal] = useState();
   const list = useList(couponsRead(tab));
   const isActive = tab === "active";
 
@@ -49,7 +51,7 @@ export default function CouponsScreen() {
           <CouponCard coupon={coupon}>
             {isActive ? (
               // The key keeps a recycled row from inheriting another coupon's state.
-              <UseButton key={coupon.id} coupon={coupon} />
+              <UseButton key={coupon.id} coupon={coupon} onRefusal={setRefusal} />
             ) : (
               <Txt kind="strong" tone="muted">
                 {coupon.used_at ? words.usedOn(shortDate(coupon.used_at)) : words.expired}
@@ -58,19 +60,34 @@ export default function CouponsScreen() {
           </CouponCard>
         )}
       />
+      {refusal ? (
+        <Sheet
+          icon="alert-circle-outline"
+          tint="error"
+          title={words.notActivated}
+          message={refusal.message}
+          onClose={() => setRefusal()}
+        />
+      ) : null}
     </Page>
   );
 }
 
-function UseButton({ coupon }) {
+function UseButton({ coupon, onRefusal }) {
   const [isDone, setDone] = useState(false);
   const activate = useWrite(() => postActivation(coupon.id));
+  // A refused coupon is about to leave the list, so its reason is shown elsewhere.
+  const { error } = activate;
+  useEffect(() => {
+    if (error?.status === 422) onRefusal(error);
+  }, [error, onRefusal]);
+
   if (isDone || coupon.activated_at) {
     return <Button label={words.activated} icon="checkmark-circle" disabled />;
   }
   return (
     <>
-      <Banner message={activate.error?.message} />
+      <Banner message={error?.message} />
       <Button
         label={words.use}
         hint={coupon.title}

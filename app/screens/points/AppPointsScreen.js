@@ -45,7 +45,7 @@ export default function AppPointsScreen({ navigation }) {
         look="outline"
         label={reward.owned ? words.owned : words.getFor(common.pointCount(reward.point_cost))}
         hint={reward.title}
-        disabled={reward.owned || needsCard}
+        disabled={reward.owned || needsCard || reward.point_cost > points.data.balance}
         onPress={() => exchange.propose({ reward, app_points: reward.point_cost })}
       />
     </CouponCard>
