@@ -45,10 +45,18 @@ create table point_events (
 create unique index awarded_once on point_events (user_id, source, source_ref)
   where source <> 'rank_bonus';
 create index on point_events (user_id, created_at, serial) include (amount);
+create index on point_events (user_id) where source = 'rank_bonus';
 
 -- In hours, since a day's length depends on the connection's time zone.
 create function rank_period_start(p_now timestamptz) returns timestamptz language sql stable
   return p_now - interval '2160 hours';
+
+-- What counts toward rank. Returning a table lets the planner inline it.
+create function points_earned(p_user_id uuid, p_now timestamptz) returns table (total bigint)
+language sql stable as $$
+  select coalesce(sum(amount), 0) from point_events
+   where user_id = p_user_id and created_at > rank_period_start(p_now) and amount > 0
+$$;
 
 -- Always one row. The rank comes from the same sum that is shown beside it, so the two agree
 -- at every instant, also while old events age out between nightly runs.
@@ -59,9 +67,7 @@ create function points_of(p_user_id uuid, p_now timestamptz) returns table (
   select coalesce((select a.balance from point_accounts a where a.user_id = p_user_id), 0),
          held.rank, earned.total,
          above.rank, above.min_points_3m - earned.total, held.exchange_rate::float8
-    from (select coalesce(sum(e.amount), 0) as total from point_events e
-           where e.user_id = p_user_id and e.created_at > rank_period_start(p_now) and e.amount > 0
-         ) earned
+    from points_earned(p_user_id, p_now) earned
     cross join lateral (select * from rank_rules r where r.min_points_3m <= earned.total
                          order by r.rank desc limit 1) held
     left join lateral (select * from rank_rules r where r.min_points_3m > earned.total
@@ -99,23 +105,30 @@ end $$;
 create function settle_rank(p_user_id uuid, p_from member_rank, p_now timestamptz)
 returns void language plpgsql as $$
 declare
-  earned bigint := (select points_3m from points_of(p_user_id, p_now));
+  earned bigint := (select total from points_earned(p_user_id, p_now));
+  paid text[] := array(
+    select source_ref from point_events
+     where user_id = p_user_id and source = 'rank_bonus' and created_at > rank_period_start(p_now));
   step rank_rules;
   reached member_rank;
+  due rank_rules[] := '{}';
 begin
   for step in select * from rank_rules order by rank loop
     exit when step.min_points_3m > earned;
     reached := step.rank;
-    continue when step.rank <= p_from or step.rankup_bonus = 0;
-    continue when exists (
-      select from point_events
-       where user_id = p_user_id and created_at > rank_period_start(p_now)
-         and source = 'rank_bonus' and source_ref = step.rank::text);
-    perform post_point_event(p_user_id, 'rank_bonus', step.rank::text, step.rankup_bonus, p_now);
+    continue when step.rank <= p_from or step.rankup_bonus = 0 or step.rank::text = any (paid);
+    due := due || step;
     earned := earned + step.rankup_bonus;
   end loop;
-  update point_accounts set settled_rank = reached
-   where user_id = p_user_id and settled_rank <> reached;
+  -- One statement for all the bonuses, since a single night may pay every member.
+  with bonuses as (
+    insert into point_events (user_id, source, source_ref, amount, created_at)
+    select p_user_id, 'rank_bonus', rank::text, rankup_bonus, p_now from unnest(due)
+    returning amount
+  )
+  update point_accounts
+     set settled_rank = reached, balance = balance + (select coalesce(sum(amount), 0) from bonuses)
+   where user_id = p_user_id and (settled_rank <> reached or cardinality(due) > 0);
 end $$;
 
 create function award_points(

@@ -1,5 +1,5 @@
 // Small enough that an award waits only milliseconds for a member in the current batch.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 // An account that is locked is skipped, so this never waits or deadlocks. An award recomputes the
 // rank itself; any other holder leaves it to the next award or the next night.
