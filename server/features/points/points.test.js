@@ -14,8 +14,10 @@ import {
   withPointsLocked,
 } from "./index.js";
 
-const { api, ctx, close } = await startServer();
+const { api, ctx, app, close } = await startServer();
 after(close);
+// Or the nightly job would run by itself when these tests happen to pass 03:00.
+await app.scheduler.stop();
 
 const DAY_SECONDS = 86_400;
 

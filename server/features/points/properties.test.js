@@ -10,8 +10,10 @@ import { findCard } from "../ledger/index.js";
 import { atRate, award, RANKS, readPoints, settleAllRanks, updateRankRules } from "./index.js";
 import { isExactRate } from "./rates.js";
 
-const { api, ctx: serverCtx, close } = await startServer();
+const { api, ctx: serverCtx, app, close } = await startServer();
 after(close);
+// Or the nightly job would run by itself when these tests happen to pass 03:00.
+await app.scheduler.stop();
 
 // A clock that stands still between steps, so that they can land exactly on the 90th day.
 let now = Date.now();
