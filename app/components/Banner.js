@@ -1,8 +1,8 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { radii, space, tints } from "../theme";
 import Icon from "./Icon";
 import Txt from "./Txt";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICONS = {
   error: "alert-circle-outline",
@@ -13,9 +13,7 @@ const ICONS = {
 /** A tinted message that screen readers announce; nothing at all when there is no message. */
 export default function Banner({ message, tint = "error", icon = ICONS[tint], trailing }) {
   // iOS has no live regions.
-  useEffect(() => {
-    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(Platform.OS === "ios" && message);
 
   if (!message) return null;
   const { ink, fill } = tints[tint];

@@ -8,10 +8,12 @@ AppState.addEventListener = (type, listener) => {
   return { remove: () => listeners.delete(listener) };
 };
 
+export function reportAppState(state) {
+  AppState.currentState = state;
+  [...listeners].forEach((listener) => listener(state));
+}
+
 /** Reports each state in turn, as the system would. */
 export async function moveApp(...states) {
-  for (const state of states) {
-    AppState.currentState = state;
-    await act(async () => [...listeners].forEach((listener) => listener(state)));
-  }
+  for (const state of states) await act(async () => reportAppState(state));
 }

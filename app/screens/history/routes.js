@@ -1,1 +1,11 @@
-export default [];
+import words from "../../strings/common";
+
+export default [
+  {
+    name: "History",
+    path: "history",
+    needs: "card",
+    title: words.history,
+    load: () => require("./HistoryScreen").default,
+  },
+];

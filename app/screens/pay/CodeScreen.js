@@ -9,6 +9,9 @@ import { useGoBack } from "../../navigation/useGoBack";
 import words from "../../strings/common";
 import { colors, radii, space } from "../../theme";
 import MemberCardPanel from "../card/MemberCardPanel";
+import LockHead from "./LockHead";
+import PayPanel from "./PayPanel";
+import { usePayCode } from "./usePayCode";
 
 const MODES = { member: words.memberCard, pay: words.payCode };
 
@@ -17,6 +20,8 @@ export default function CodeScreen({ route, navigation }) {
   const { mode } = route.params;
   const close = useGoBack();
   const switchTo = (next) => navigation.setParams({ mode: next });
+  const isPaying = mode === "pay";
+  const pay = usePayCode(isPaying);
   useFullBrightness();
   return (
     <View style={styles.screen}>
@@ -25,8 +30,13 @@ export default function CodeScreen({ route, navigation }) {
           <RoundButton onViolet icon="close" label={words.close} onPress={close} />
           <ModeSwitch mode={mode} onChange={switchTo} />
         </TopBar>
+        {isPaying && pay.view === "locked" ? <LockHead /> : null}
       </Violet>
-      <MemberCardPanel />
+      {isPaying ? (
+        <PayPanel pay={pay} onShowMemberCard={() => switchTo("member")} />
+      ) : (
+        <MemberCardPanel />
+      )}
     </View>
   );
 }

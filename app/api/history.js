@@ -1,0 +1,5 @@
+export const monthRead = (month) => ({
+  url: "/v1/card/transactions",
+  params: { month },
+  keep: true,
+});

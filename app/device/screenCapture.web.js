@@ -1,0 +1,2 @@
+/** A page can neither block nor notice a screenshot. */
+export const guardScreen = () => () => {};

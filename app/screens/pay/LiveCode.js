@@ -1,0 +1,138 @@
+import { useEffect } from "react";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
+import Banner from "../../components/Banner";
+import Barcode from "../../components/Barcode";
+import Card from "../../components/Card";
+import Icon from "../../components/Icon";
+import PageBody from "../../components/PageBody";
+import QrCode from "../../components/QrCode";
+import Rail from "../../components/Rail";
+import Txt from "../../components/Txt";
+import { feelRefusal } from "../../device/haptics";
+import { usePreference } from "../../hooks/usePreference";
+import common from "../../strings/common";
+import words from "../../strings/pay";
+import { colors, space } from "../../theme";
+import { inFours, spokenInFours, yen } from "../../utils/numbers";
+
+const ROOMY = { bars: 100, qr: 232, gap: space.gutter, top: 32 };
+const MIDDLING = { bars: 84, qr: 176, gap: space.gap, top: space.gutter };
+const SNUG = { bars: 64, qr: 146, gap: space.tight, top: space.gap };
+
+function useSizes() {
+  const { height } = useWindowDimensions();
+  if (height < 640) return SNUG;
+  return height < 800 ? MIDDLING : ROOMY;
+}
+
+/** The code, or the room that it is about to take. The warning is outside the part that scrolls. */
+export default function LiveCode({ pay: { view, code, notice, now } }) {
+  const sizes = useSizes();
+  const decline = notice?.decline;
+  useEffect(() => {
+    if (decline) feelRefusal();
+  }, [decline]);
+
+  return (
+    <PageBody style={{ gap: sizes.gap, paddingTop: sizes.top }} footer={<Warnings />}>
+      {view === "code" ? <Symbols code={code} sizes={sizes} /> : <Gap view={view} sizes={sizes} />}
+      {decline ? <Banner message={declineWords(decline)} /> : null}
+      {code ? <Countdown msLeft={code.endsAt - now} lifeMs={code.expires_in_ms} /> : null}
+      {code ? <Balance amount={code.balance_yen} isSnug={sizes === SNUG} /> : null}
+      <Banner tint="warning" message={notice?.wasCaptured && words.captured} />
+    </PageBody>
+  );
+}
+
+function declineWords({ amount_yen, balance_after_yen }) {
+  const asked = Math.abs(amount_yen);
+  return words.declined({ asked: yen(asked), short: yen(asked - balance_after_yen) });
+}
+
+function Symbols({ code, sizes }) {
+  return (
+    <View style={styles.symbols}>
+      <Barcode barcode={code.barcode} label={words.barcode} height={sizes.bars} />
+      <Txt
+        kind="strong"
+        center
+        maxFontSizeMultiplier={1.15}
+        accessibilityLabel={words.digits(spokenInFours(code.code))}
+      >
+        {inFours(code.code)}
+      </Txt>
+      <QrCode qr={code.qr} label={words.qr} maxSide={sizes.qr} />
+    </View>
+  );
+}
+
+function Gap({ view, sizes }) {
+  return (
+    <View style={[styles.gap, { minHeight: sizes.bars + sizes.qr + 33 }]}>
+      {view === "covered" ? (
+        <Icon name="eye-off-outline" size={36} />
+      ) : (
+        <ActivityIndicator size="large" color={colors.primary} />
+      )}
+      <Txt tone="muted">{view === "covered" ? words.covered : words.preparing}</Txt>
+    </View>
+  );
+}
+
+/** Drawn from the time alone, with no animation, so reduced motion changes nothing. */
+function Countdown({ msLeft, lifeMs }) {
+  const seconds = Math.ceil(msLeft / 1000);
+  const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
+  return (
+    <View
+      accessible
+      role="timer"
+      accessibilityLabel={words.spokenCountdown(minutes, rest)}
+      style={styles.countdown}
+    >
+      <Rail share={msLeft / lifeMs} />
+      <View style={styles.line}>
+        <Txt kind="caption" tone="muted">
+          {words.newCodeIn}
+        </Txt>
+        <Txt kind="strong">{`${minutes}:${String(rest).padStart(2, "0")}`}</Txt>
+      </View>
+    </View>
+  );
+}
+
+function Balance({ amount, isSnug }) {
+  const [isHidden] = usePreference("isAmountHidden");
+  return (
+    <Card accessible style={[styles.line, styles.balance, isSnug && styles.snug]}>
+      <Txt kind="caption" tone="muted">
+        {common.balance}
+      </Txt>
+      <Txt kind="figure">{isHidden ? "••••" : yen(amount)}</Txt>
+    </Card>
+  );
+}
+
+const Warnings = () => (
+  <View>
+    {[words.notEverywhere, words.noScreenshots].map((warning) => (
+      <Txt key={warning} kind="caption" tone="muted" center maxFontSizeMultiplier={1.3}>
+        {warning}
+      </Txt>
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  symbols: { gap: space.tight },
+  gap: { alignItems: "center", justifyContent: "center", gap: space.gap },
+  countdown: { gap: space.tight, paddingHorizontal: 16 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  balance: { backgroundColor: colors.page },
+  snug: { paddingVertical: space.small },
+});

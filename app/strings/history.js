@@ -1,0 +1,36 @@
+import { inLanguage } from "./inLanguage";
+
+export default inLanguage({
+  en: {
+    earlier: "Previous month",
+    later: "Next month",
+    channel: "Card or in-app",
+    anyChannel: "All",
+    channels: { card: "Card", app: "In-app" },
+    kind: "Type",
+    anyKind: "All types",
+    kinds: { payment: "Payment", topup: "Top-up", refund: "Refund" },
+    declined: "Declined",
+    balanceAfter: (amount) => `Balance ${amount}`,
+    emptyTitle: "Nothing this month",
+    emptyMessage: "Top-ups and payments appear here as soon as they are made.",
+    noMatchTitle: "Nothing matches",
+    noMatchMessage: "Try another filter or month.",
+  },
+  ja: {
+    earlier: "前の月",
+    later: "次の月",
+    channel: "利用方法",
+    anyChannel: "すべて",
+    channels: { card: "カード", app: "アプリ" },
+    kind: "種類",
+    anyKind: "全種類",
+    kinds: { payment: "支払い", topup: "チャージ", refund: "返金" },
+    declined: "残高不足",
+    balanceAfter: (amount) => `残高 ${amount}`,
+    emptyTitle: "この月の利用はありません",
+    emptyMessage: "チャージやお支払いをすると、すぐにここに表示されます。",
+    noMatchTitle: "該当する履歴はありません",
+    noMatchMessage: "絞り込みや月を変えてお試しください。",
+  },
+});
