@@ -7,7 +7,7 @@ const { newShopper } = await setStage();
 
 test("Acceptance check 11: Health permission", async () => {
   const { page } = await newShopper();
-  await page.goto("/app/health");
+  await button(page, "Health").click();
   await text(page, /^Allow this app to read your health data in settings/).waitFor();
   const weight = field(page, /^Weight, /);
   assert.equal(await weight.count(), 0);

@@ -22,7 +22,7 @@ const choose = (page, role, name) => page.getByRole(role, { name, exact: true })
 async function openSurvey(title) {
   const survey = await api.make("surveys", { title, questions, point_award: 10 });
   const { page, member } = await newShopper();
-  await page.goto("/app/surveys");
+  await button(page, "Surveys").click();
   await button(page, title).click();
   return { survey, page, member };
 }
