@@ -1,3 +1,4 @@
+import { batchedRead } from "../../platform/batching.js";
 import { refuse } from "../../platform/errors.js";
 import { hashToken } from "../../platform/keys.js";
 import { bearerOf } from "../../platform/requests.js";
@@ -6,16 +7,13 @@ import { acceptSession } from "../accounts/index.js";
 /** The hash of the request's session token, for a route that reads the session itself. */
 export const tokenHashOf = (request) => hashToken(bearerOf(request));
 
+const findSession = batchedRead(`
+  select s.id as session_id, s.expires_at as session_expires_at, s.created_at, s.user_id, l.card_id
+    from sessions s left join card_links l using (user_id) where s.token_hash = asked.key`);
+
 async function identify(request) {
   const { ctx } = request.server;
-  const row = await acceptSession(
-    ctx,
-    await ctx.db.one(
-      `select s.id as session_id, s.expires_at as session_expires_at, s.created_at, s.user_id, l.card_id
-         from sessions s left join card_links l using (user_id) where s.token_hash = $1`,
-      [tokenHashOf(request)],
-    ),
-  );
+  const row = await acceptSession(ctx, await findSession(ctx, tokenHashOf(request)));
   request.shopper = {
     userId: row.user_id,
     sessionId: row.session_id,

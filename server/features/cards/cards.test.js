@@ -71,3 +71,17 @@ test("history follows Japan's months, filters, and pages without gaps", async ()
     assert.equal((await list(query)).error.code, "invalid_request");
   }
 });
+
+test("reads that arrive together each get their own card", async () => {
+  const members = [];
+  for (let n = 0; n < 10; n++) members.push(await api.member({ card: { balance_yen: n } }));
+  const callers = [...members.map((member) => member.api), api.as("made-up")];
+  const asked = Array.from({ length: 220 }, (_, n) => n % callers.length);
+  for (const path of ["/v1/card/snapshot", "/v1/home"]) {
+    const replies = await Promise.all(asked.map((n) => callers[n].get(path)));
+    assert.deepEqual(
+      replies.map(({ body }) => body.error?.code ?? (body.card ?? body).balance_yen),
+      asked.map((n) => (n < 10 ? n : "unauthorized")),
+    );
+  }
+});

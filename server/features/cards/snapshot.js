@@ -1,3 +1,4 @@
+import { batchedRead } from "../../platform/batching.js";
 import { refuse } from "../../platform/errors.js";
 import { boolean, instant, integer, object, string } from "../../platform/schemas.js";
 import { acceptSession } from "../accounts/index.js";
@@ -28,11 +29,11 @@ export const toSnapshot = (row, now) => ({
   fetched_at: now,
 });
 
-const SNAPSHOT = `select ${SESSION_AND_CARD.columns} from ${SESSION_AND_CARD.tables}
-  where s.token_hash = $1`;
+const findSnapshot = batchedRead(`select ${SESSION_AND_CARD.columns} from ${SESSION_AND_CARD.tables}
+  where s.token_hash = asked.key`);
 
 export async function readSnapshot(ctx, tokenHash) {
-  const row = await acceptSession(ctx, await ctx.db.one(SNAPSHOT, [tokenHash]));
+  const row = await acceptSession(ctx, await findSnapshot(ctx, tokenHash));
   if (!row.card_number) throw refuse.card_required();
   return toSnapshot(row, ctx.clock.now());
 }

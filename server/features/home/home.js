@@ -1,3 +1,4 @@
+import { batchedRead } from "../../platform/batching.js";
 import { arrayOf, integer, nullable, object, string } from "../../platform/schemas.js";
 import { acceptSession } from "../accounts/index.js";
 import { memberTag, SESSION_AND_CARD, snapshotSchema, toSnapshot } from "../cards/index.js";
@@ -20,9 +21,9 @@ export const homeSchema = object({
   news: arrayOf(noticeSchema),
 });
 
-const [USER, NOW] = ["s.user_id", "$2::timestamptz"];
+const [USER, NOW] = ["s.user_id", "asked.at"];
 
-const HOME = `
+const findHome = batchedRead(`
   select ${SESSION_AND_CARD.columns}, l.id as link_id,
          ${couponsReadySql(USER, NOW)} as coupons_ready,
          ${pointsSql(USER, NOW)} as app_points,
@@ -34,14 +35,13 @@ const HOME = `
                  ) order by mine.brand_position, mine.position), '[]')
             from (${myStoresSql(USER)}) mine) as my_stores
     from ${SESSION_AND_CARD.tables}
-   where s.token_hash = $1`;
+   where s.token_hash = asked.key`);
 
 /** The session and everything on Home, in one statement. */
 export async function readHome(ctx, tokenHash) {
-  const now = ctx.clock.now();
-  const row = await acceptSession(ctx, await ctx.db.one(HOME, [tokenHash, now]));
+  const row = await acceptSession(ctx, await findHome(ctx, tokenHash));
   return {
-    card: row.link_id && toSnapshot(row, now),
+    card: row.link_id && toSnapshot(row, ctx.clock.now()),
     link_id: row.link_id,
     member_tag: memberTag(ctx.config),
     coupons_ready: row.coupons_ready,
