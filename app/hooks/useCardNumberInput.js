@@ -7,8 +7,7 @@ import { inFours } from "../utils/numbers";
  * The props of a text input that shows `digits` in fours. Text that an IME is still composing is
  * left as it is. `onFilled` is called when the last digit is added at the end.
  */
-export function useCardNumberInput({ digits, onDigits, onFilled }) {
-  const input = useRef(null);
+export function useCardNumberInput({ ref: input, digits, onDigits, onFilled }) {
   const pendingEdit = useRef(null);
   const [shown, setShown] = useState({ text: "" });
   const value = digitsIn(shown.text) === digits ? shown.text : inFours(digits);
@@ -26,10 +25,10 @@ export function useCardNumberInput({ digits, onDigits, onFilled }) {
 
   useLayoutEffect(() => {
     if (shown.caret !== undefined) placeCaret(input.current, shown.caret);
-  }, [shown]);
+  }, [input, shown]);
 
   const acceptComposed = useEffectEvent(accept);
-  useEffect(() => onCompositionEnd(input.current, (edit) => acceptComposed(edit)), []);
+  useEffect(() => onCompositionEnd(input.current, (edit) => acceptComposed(edit)), [input]);
 
   return {
     ref: input,

@@ -29,10 +29,11 @@ export default inLanguage({
     toSettings: "Go to Settings",
 
     scan: "Scan barcode",
+    scanTitle: "Scan your card",
     typeInstead: "Type the number instead",
     torch: "Torch",
     aimTitle: "Fit the barcode in the frame",
-    aimHelp: "It is on the back of your card. Hold it flat, about 15 cm away, out of any glare.",
+    aimHelp: "It is on the back of your card. Hold it flat, about 15\u00a0cm away, out of any glare.",
     notMemberCard: "That barcode is not a member card.",
     allowCamera: "Allow camera",
     proceed: "Continue",
@@ -77,7 +78,7 @@ export default inLanguage({
 
     lockedTitle: "登録をロックしています",
     lockedReason: {
-      account: "カード番号またはPINが5回違いました。",
+      account: "番号またはPINが5回違いました。",
       number: "このカード番号でPINの誤りが5回ありました。",
     },
     unlocksAt: (time) => `${time}に解除されます`,
@@ -92,11 +93,12 @@ export default inLanguage({
     toSettings: "設定へ",
 
     scan: "バーコードを読み取る",
+    scanTitle: "カード読み取り",
     typeInstead: "番号を入力する",
     torch: "ライト",
-    aimTitle: "バーコードを枠に合わせてください",
+    aimTitle: "バーコードを枠の中に",
     aimHelp: "バーコードはカードの裏面にあります。光の反射を避け、15cmほど離してください。",
-    notMemberCard: "会員カードのバーコードではありません。",
+    notMemberCard: "会員カードではありません。",
     allowCamera: "カメラを許可する",
     proceed: "次へ",
     camera: {
@@ -121,7 +123,7 @@ export default inLanguage({
     },
 
     unlink: "カードの登録を解除",
-    unlinkTitle: "カードの登録を解除しますか？",
+    unlinkTitle: "登録を解除しますか？",
     unlinkMessage:
       "残高とポイントはカードに残り、お手持ちのカードはそのまま使えます。支払いコードは無効になり、この端末からカード情報を削除します。カード番号とPINで、いつでも再登録できます。",
     unlinkConfirm: "解除する",

@@ -21,6 +21,7 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
   const { isBusy, error, clearError, retry } = registration;
   const [pin, setPin] = useState("");
   const [wasChecked, setChecked] = useState(false);
+  const numberInput = useRef(null);
   const pinInput = useRef(null);
   const scroll = useRef(null);
 
@@ -49,21 +50,24 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
 
   async function submit() {
     if (isBusy) return;
-    const isWhole = number.length === CARD_DIGITS && pin.length === PIN_DIGITS;
-    setChecked(!isWhole);
-    if (!isWhole || (await registration.submit({ card_number: number, pin }))) return;
-    setPin("");
+    const [hasNumber, hasPin] = [number.length === CARD_DIGITS, pin.length === PIN_DIGITS];
+    setChecked(!hasNumber || !hasPin);
+    if (!hasNumber) numberInput.current.focus();
+    else if (!hasPin) pinInput.current.focus();
+    else if (!(await registration.submit({ card_number: number, pin }))) setPin("");
   }
 
+  const [label, onPress] = retry && !pin ? [common.tryAgain, retry] : [words.register, submit];
   return (
     <Page
       title={common.registerCard}
       scrollRef={scroll}
-      footer={<Button label={words.register} isBusy={isBusy} onPress={submit} />}
+      footer={<Button label={label} isBusy={isBusy} onPress={onPress} />}
     >
       <CardPicture number={number} />
       <Card isForm>
         <NumberField
+          ref={numberInput}
           digits={number}
           wasChecked={wasChecked}
           onDigits={changeNumber}
@@ -79,9 +83,6 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
           onSubmit={submit}
         />
         <Banner message={error && messageOf(error)} />
-        {retry && !pin ? (
-          <Button look="outline" icon="refresh" label={common.tryAgain} onPress={retry} />
-        ) : null}
       </Card>
     </Page>
   );

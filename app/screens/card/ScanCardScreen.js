@@ -21,7 +21,7 @@ export default function ScanCardScreen({ navigation }) {
 
   return (
     <Page
-      title={words.scan}
+      title={words.scanTitle}
       footer={
         <Button look="outline" icon="keypad-outline" label={words.typeInstead} onPress={toForm} />
       }

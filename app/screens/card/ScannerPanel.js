@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   },
   // The shadow dims everything but the window.
   window: { width: "86%", height: "40%", boxShadow: `0 0 0 600px ${colors.scrim}` },
-  bracket: { position: "absolute", width: 28, height: 28, borderColor: colors.onViolet },
+  bracket: { position: "absolute", width: 28, height: 28, borderColor: colors.primary },
   top: { top: -4, borderTopWidth: 4 },
   bottom: { bottom: -4, borderBottomWidth: 4 },
   left: { left: -4, borderLeftWidth: 4 },

@@ -51,6 +51,7 @@ test("text that is being composed is left alone until the field is left", () => 
 test("too few or too many digits are explained and cost no attempt", async () => {
   await press("Register");
   screen.getByText("Enter the 16 digits on the back of your card.");
+  expect(lastFocused()).toBe("Card number");
   await submitCard({ card_number: card.card_number.slice(1), pin: "0000" });
   screen.getByText("A card number has 16 digits. This has only 15.");
   await type("Card number", `${card.card_number}12`);
