@@ -33,7 +33,8 @@ export default inLanguage({
     typeInstead: "Type the number instead",
     torch: "Torch",
     aimTitle: "Fit the barcode in the frame",
-    aimHelp: "It is on the back of your card. Hold it flat, about 15\u00a0cm away, out of any glare.",
+    aimHelp:
+      "It is on the back of your card. Hold it flat, about 15\u00a0cm away, out of any glare.",
     notMemberCard: "That barcode is not a member card.",
     allowCamera: "Allow camera",
     proceed: "Continue",
@@ -108,12 +109,12 @@ export default inLanguage({
           "カード裏面のバーコードをカメラで読み取ります。画像は保存も送信もしません。次の画面でカメラの使用を確認します。",
       },
       denied: {
-        title: "カメラが許可されていません",
+        title: "カメラの許可が必要です",
         message:
-          "読み取りにはカメラの許可が必要です。確認が表示されない場合は、設定から許可してください。番号の入力でも登録できます。",
+          "カメラの使用が許可されていません。確認が表示されない場合は、設定から許可してください。番号の入力でも登録できます。",
       },
       blocked: {
-        title: "カメラがオフになっています",
+        title: "カメラがオフです",
         message: "端末の設定でこのアプリのカメラをオンにしてから、この画面に戻ってください。",
       },
       missing: {
