@@ -18,6 +18,6 @@ export const fitPicture = (bytes, edge, raw) =>
     .timeout({ seconds: TIME_LIMIT_SECONDS })
     .resize(edge, edge, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .webp({ quality: 82, effort: 2, smartSubsample: true })
+    .webp({ quality: 82, effort: 2 })
     .toBuffer()
     .catch((error) => Promise.reject(toRefusal(error)));

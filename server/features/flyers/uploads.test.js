@@ -92,7 +92,8 @@ test("a file over 30 MB is refused", async () => {
 test("drawing stops at its limits of time and memory, and the next upload is drawn", async () => {
   const content = deflateSync(Buffer.alloc(300e6, " ")).toString("latin1");
   const swollen = { bytes: makePdf([content], { filter: "FlateDecode" }), isPdf: true };
-  await assert.rejects(render(swollen, { milliseconds: 200 }), { code: "too_complex" });
-  await assert.rejects(render(swollen, { memoryBytes: 300e6 }), { code: "too_complex" });
+  const stopped = { code: "too_complex", details: { signal: "SIGKILL" } };
+  await assert.rejects(render(swollen, { milliseconds: 200 }), stopped);
+  await assert.rejects(render(swollen, { memoryBytes: 300e6 }), stopped);
   assert.equal((await publish(sound)).pages.length, 1);
 });

@@ -29,7 +29,8 @@ async function drawPage(page, edge) {
   await page.render({ canvas, viewport }).promise;
   page.cleanup();
   if (omission) throw omission;
-  return fitPicture(canvas.data(), edge, { width, height, channels: 4 });
+  // Copied, since data() only lends memory that is freed when the canvas is collected.
+  return fitPicture(Buffer.from(canvas.data()), edge, { width, height, channels: 4 });
 }
 
 /** Each page of a PDF as WebP, `edge` pixels on its longer side. */

@@ -1,7 +1,7 @@
 import { fork } from "node:child_process";
 import { refuseUpload } from "../../../platform/uploads.js";
 
-const LIMITS = { milliseconds: 120_000, memoryBytes: 1.5 * 1024 ** 3 };
+const LIMITS = { milliseconds: 180_000, memoryBytes: 1.5 * 1024 ** 3 };
 
 const inWorker = (upload, limits) =>
   new Promise((resolve, reject) => {
@@ -21,7 +21,9 @@ const inWorker = (upload, limits) =>
       worker.kill("SIGKILL");
     });
     worker.on("close", (code, signal) =>
-      reject(signal ? refuseUpload.too_complex() : new Error(`Drawing failed: ${complaints}`)),
+      reject(
+        signal ? refuseUpload.too_complex({ signal }) : new Error(`Drawing failed: ${complaints}`),
+      ),
     );
     // A worker that dies before it has read the file is reported by "close".
     worker.send(upload, () => {});
