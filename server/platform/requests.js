@@ -18,6 +18,9 @@ export function readRequestsStrictly(app) {
   );
   app.addHook("preValidation", (request, reply, done) => {
     if (request.body === undefined) request.body = {};
+    // An empty value, as in `?brand_id=`, means that none was given.
+    const { query } = request;
+    for (const name in query) if (query[name] === "") delete query[name];
     done();
   });
 }

@@ -45,10 +45,6 @@ const searchSchema = {
   dependencies: { lat: ["lng"], lng: ["lat"] },
 };
 
-async function dropEmptyValues({ query }) {
-  for (const name of Object.keys(query)) if (query[name] === "") delete query[name];
-}
-
 export default async function storeRoutes(app) {
   const { ctx } = app;
   const params = object({ store_id: storeIdSchema });
@@ -57,7 +53,6 @@ export default async function storeRoutes(app) {
     "/v1/brands",
     {
       config: { access: "guest" },
-      preValidation: dropEmptyValues,
       schema: {
         summary: "The active brands",
         querystring: object({}, { cursor }),
@@ -71,7 +66,6 @@ export default async function storeRoutes(app) {
     "/v1/stores",
     {
       config: { access: "guest" },
-      preValidation: dropEmptyValues,
       schema: {
         summary: "Stores by position (the nearest 20 within 30 km), prefecture, brand or text",
         querystring: searchSchema,
@@ -85,7 +79,6 @@ export default async function storeRoutes(app) {
     "/v1/my-stores",
     {
       config: { access: "card" },
-      preValidation: dropEmptyValues,
       schema: {
         summary: "The member's saved stores, by brand and position",
         querystring: object({}, { cursor }),
