@@ -28,7 +28,7 @@ export default inLanguage({
     zoomOut: "縮小",
     openPdf: "元のPDFを開く",
     pdfFailed: "PDFを開けませんでした。",
-    pageFailed: "ページを読み込めませんでした",
+    pageFailed: "ページを表示できません",
     goneTitle: "このチラシは表示できません",
     goneMessage: "掲載が終了しました。最新のチラシは店舗のページでご覧いただけます。",
     findStore: "店舗を探す",

@@ -29,7 +29,7 @@ const schema = {
     PAY_CODE_PREFIX: text("90000000", { pattern: "^[0-9]{8}$" }),
     BALANCE_CAP_YEN: whole(100_000, 1, 10_000_000),
     TOPUP_MAX_YEN: whole(49_000, 1, 10_000_000),
-    PUSH_RELAY_URL: text("", { pattern: "^(https?://.+)?$" }),
+    PUSH_RELAY_URL: text("", { pattern: "^(https?://[^/@\\s]+(/\\S*)?)?$" }),
     PUSH_RELAY_TOKEN: text(""),
   },
 };
