@@ -3,6 +3,7 @@ import { meRead, patchMe } from "../../api/account";
 import Banner from "../../components/Banner";
 import RowGroup from "../../components/RowGroup";
 import SwitchRow from "../../components/SwitchRow";
+import { askForPush } from "../../hooks/push";
 import { entryOf, fillEntry } from "../../hooks/readCache";
 import { useWrite } from "../../hooks/useWrite";
 import words from "../../strings/settings";
@@ -32,6 +33,7 @@ function Toggle({ setting, saved, look }) {
     // The reply may be older than another switch's, so only this setting is taken as saved.
     const me = entryOf(meRead);
     fillEntry(me, { ...me.state.get().data, [setting]: value });
+    if (value) askForPush();
   });
   return (
     <>
