@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { feelSuccess } from "../device/haptics";
 import { numberInBarcode } from "../utils/cardNumber";
 
 const COMPLAINT_MS = 3000;
@@ -28,6 +29,7 @@ export function useCardScan(onDone) {
     } else if (number) {
       isDone.current = true;
       scanned = number;
+      feelSuccess();
       onDone();
     } else {
       setComplaints((count) => count + 1);

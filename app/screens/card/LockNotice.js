@@ -1,13 +1,13 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Disc from "../../components/Disc";
-import Icon from "../../components/Icon";
+import LockHead from "../../components/LockHead";
 import PageBody from "../../components/PageBody";
 import RoundButton from "../../components/RoundButton";
 import TopBar from "../../components/TopBar";
 import Txt from "../../components/Txt";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import Violet from "../../components/Violet";
 import { useGoBack } from "../../navigation/useGoBack";
 import common from "../../strings/common";
@@ -19,9 +19,7 @@ import { clockTime } from "../../utils/japanTime";
 export default function LockNotice({ lock, onHome, onAnotherCard }) {
   const goBack = useGoBack();
   const unlocksAt = words.unlocksAt(clockTime(lock.lock_until));
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${words.lockedTitle}. ${unlocksAt}`);
-  }, [unlocksAt]);
+  useAnnouncement(`${words.lockedTitle}. ${unlocksAt}`);
 
   const footer = (
     <>
@@ -38,14 +36,7 @@ export default function LockNotice({ lock, onHome, onAnotherCard }) {
         <TopBar onViolet style={styles.bar}>
           <RoundButton onViolet icon="arrow-back" label={common.back} onPress={goBack} />
         </TopBar>
-        <View style={styles.centred}>
-          <View style={styles.ring}>
-            <Icon name="lock-closed-outline" size={40} color={colors.onViolet} />
-          </View>
-          <Txt kind="title" tone="onViolet" center maxFontSizeMultiplier={1.4}>
-            {words.lockedTitle}
-          </Txt>
-        </View>
+        <LockHead title={words.lockedTitle} />
       </Violet>
       <PageBody footer={footer} style={styles.body}>
         <Card isForm role="alert" aria-live="off">
@@ -70,28 +61,10 @@ export default function LockNotice({ lock, onHome, onAnotherCard }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   head: {
-    minHeight: "36%",
+    paddingBottom: space.gutter,
     borderBottomLeftRadius: radii.pill,
     borderBottomRightRadius: radii.pill,
   },
   bar: { paddingBottom: 0 },
-  centred: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.gap,
-    paddingHorizontal: space.gutter,
-    paddingBottom: 28,
-  },
-  ring: {
-    width: 92,
-    height: 92,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 46,
-    borderWidth: 2,
-    borderColor: colors.onVioletSoft,
-    backgroundColor: colors.onVioletFaint,
-  },
   body: { paddingTop: space.gutter },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import LockHead from "../../components/LockHead";
 import RoundButton from "../../components/RoundButton";
 import TopBar from "../../components/TopBar";
 import Touch from "../../components/Touch";
@@ -7,9 +8,9 @@ import Violet from "../../components/Violet";
 import { useFullBrightness } from "../../hooks/useTillDisplay";
 import { useGoBack } from "../../navigation/useGoBack";
 import words from "../../strings/common";
+import payWords from "../../strings/pay";
 import { colors, radii, space } from "../../theme";
 import MemberCardPanel from "../card/MemberCardPanel";
-import LockHead from "./LockHead";
 import PayPanel from "./PayPanel";
 import { usePayCode } from "./usePayCode";
 
@@ -30,7 +31,7 @@ export default function CodeScreen({ route, navigation }) {
           <RoundButton onViolet icon="close" label={words.close} onPress={close} />
           <ModeSwitch mode={mode} onChange={switchTo} />
         </TopBar>
-        {isPaying && pay.view === "locked" ? <LockHead /> : null}
+        {isPaying && pay.view === "locked" ? <LockHead title={payWords.lockedTitle} /> : null}
       </Violet>
       {isPaying ? (
         <PayPanel pay={pay} onShowMemberCard={() => switchTo("member")} />

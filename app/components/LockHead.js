@@ -1,11 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import Icon from "../../components/Icon";
-import Txt from "../../components/Txt";
-import words from "../../strings/pay";
-import { colors, space } from "../../theme";
+import { colors, space } from "../theme";
+import Icon from "./Icon";
+import Txt from "./Txt";
 
-/** Makes the violet bar a tall head, with a padlock, while the pay code is locked. */
-export default function LockHead() {
+/** Makes a violet bar a tall head, with a padlock, while something is locked. */
+export default function LockHead({ title }) {
   const isShort = useWindowDimensions().height < 640;
   return (
     <View style={[styles.head, { paddingVertical: isShort ? space.gap : 44 }]}>
@@ -13,7 +12,7 @@ export default function LockHead() {
         <Icon name="lock-closed" size={36} color={colors.onViolet} />
       </View>
       <Txt kind="title" tone="onViolet" center maxFontSizeMultiplier={1.4}>
-        {words.lockedTitle}
+        {title}
       </Txt>
     </View>
   );
