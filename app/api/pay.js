@@ -13,8 +13,10 @@ const urlOf = (id) => `/v1/pay-codes/${id}`;
 async function callUnlessOvertaken({ signal, ...request }) {
   const controller = new AbortController();
   const abort = () => controller.abort();
+  let pings = 0;
+  // Each has its own address, or an HTTP cache would queue it behind an earlier one that hangs.
   const ping = () =>
-    call({ url: urlOf(NO_CODE), signal: controller.signal }).catch(
+    call({ url: urlOf(NO_CODE), params: { seen: ++pings }, signal: controller.signal }).catch(
       (error) => error.status === 404 && abort(),
     );
   const timer = setInterval(ping, PING_MS);

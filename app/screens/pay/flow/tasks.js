@@ -8,10 +8,10 @@ import { noteBalance } from "../../../hooks/useCard";
  * through `send`, which does nothing once the machine has moved on and `signal` is aborted.
  */
 
-// A last good wait, a lost one and a lost check add up to the app's 10-second deadline.
+// A last good wait, a lost one and a lost check together stay within the app's 10-second deadline.
 const WAIT_SECONDS = 3;
 const WATCH_MS = 4000;
-const CHECK_MS = 2900;
+const CHECK_MS = 2500;
 
 const RETRY_MS = 1500;
 const BREATH_MS = 300;
