@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { fakeLock } from "expo-local-authentication";
 import { expectHomeWithCard, openCardForm, submitCard, valueOf } from "../../testing/cardForm";
 import {
   everythingStored,
@@ -39,6 +40,7 @@ describe("success", () => {
       await expectHomeWithCard();
       screen.getByText("¥12,480");
       expect(await everythingStored()).toContain(card.card_number);
+      expect(fakeLock.prompts).toBe(0);
       await press("Member card");
       await screen.findByLabelText("Member barcode");
     },
