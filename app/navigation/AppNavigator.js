@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
+import { hideSplash } from "../device/splash";
 import { useSession } from "../hooks/session";
 import { usePreference } from "../hooks/usePreference";
 import words from "../strings/common";
@@ -38,6 +39,7 @@ export default function AppNavigator() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      onReady={hideSplash}
       documentTitle={{ formatter: () => words.appName }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

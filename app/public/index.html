@@ -4,7 +4,6 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="only light" />
-    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,
