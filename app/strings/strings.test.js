@@ -1,0 +1,23 @@
+import fs from "node:fs";
+
+const files = fs.readdirSync(__dirname).filter((file) => !/^inLanguage|\.test\.js$/.test(file));
+
+/** The `{en, ja}` that a file hands to `inLanguage`, after the files that it imports have. */
+function textsOf(file) {
+  const inLanguage = jest.fn((texts) => texts.en);
+  jest.resetModules();
+  jest.doMock("./inLanguage", () => ({ inLanguage }));
+  require(`./${file}`);
+  return inLanguage.mock.lastCall[0];
+}
+
+const shapeOf = (text) =>
+  typeof text === "object"
+    ? Object.fromEntries(Object.entries(text).map(([key, inner]) => [key, shapeOf(inner)]))
+    : typeof text;
+
+test.each(files)("%s has the same texts in both languages", (file) => {
+  const { en, ja } = textsOf(file);
+  expect(en).toBeDefined();
+  expect(shapeOf(ja)).toEqual(shapeOf(en));
+});
