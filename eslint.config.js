@@ -20,6 +20,71 @@ const deviceLibraries = {
   message: "Reach the network through api/ and the phone through device/.",
 };
 
+// The server's features, lowest floor first. Each imports only from lower floors.
+const FLOORS = [
+  ["accounts", "ledger", "push"],
+  ["cards"],
+  ["pay", "points"],
+  ["coupons", "news", "referrals", "stores", "surveys"],
+  ["exchanges", "flyers", "imports", "registration", "settlement", "till"],
+  ["account-deletion", "home", "store-page", "support"],
+];
+
+const forbidImports = (folder, regex, message) => ({
+  files: [`${folder}/**/*.js`],
+  ignores: ["**/*.test.js"],
+  rules: { "no-restricted-imports": ["error", { patterns: [{ regex, message }] }] },
+});
+
+const standOn = (feature, below) =>
+  forbidImports(
+    `server/features/${feature}`,
+    `^(\\.\\./)+(?!platform/|(${["office", ...below].join("|")})/index\\.js$)[a-z-]+/`,
+    "Import only the index.js of a feature on a lower floor; eslint.config.js lists the floors.",
+  );
+
+const OWNERS = { "issued_cards|ledger_entries": "ledger", point_events: "points" };
+
+/** Forbids SQL that writes to a table which another feature than this one owns. */
+const keepOffTables = (folder, feature) => ({
+  files: [`${folder}/**/*.js`],
+  ignores: ["**/*.test.js", "server/testing/**"],
+  rules: {
+    "no-restricted-syntax": [
+      "error",
+      ...Object.entries(OWNERS)
+        .filter(([, owner]) => owner !== feature)
+        .map(([tables, owner]) => {
+          const writes = `/(insert into|update|delete from)\\s+(${tables})/`;
+          return {
+            selector: `Literal[value=${writes}], TemplateElement[value.raw=${writes}]`,
+            message: `Only features/${owner} writes to this table.`,
+          };
+        }),
+    ],
+  },
+});
+
+const serverLayers = [
+  forbidImports(
+    "server",
+    "/features/[a-z-]+/(?!index\\.js$)|^[./]+demo/",
+    "Reach a feature through its index.js. Only the demo command loads the demo.",
+  ),
+  forbidImports(
+    "server/platform",
+    "^[./]+(features|office|demo)/",
+    "The platform knows nothing of what is built on it.",
+  ),
+  standOn("*", []),
+  ...FLOORS.flatMap((features, floor) =>
+    features.map((feature) => standOn(feature, FLOORS.slice(0, floor).flat())),
+  ),
+  { files: ["server/testing/**"], rules: { "no-restricted-imports": "off" } },
+  keepOffTables("server"),
+  ...Object.values(OWNERS).map((owner) => keepOffTables(`server/features/${owner}`, owner)),
+];
+
 export default [
   { ignores: ["preview", ".data", "app/dist", "app/android", "app/ios", "app/.expo"] },
   js.configs.recommended,
@@ -31,6 +96,7 @@ export default [
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
     },
   },
+  ...serverLayers,
   {
     files: ["e2e/**", "bench/**", "server/**/public/**"],
     languageOptions: { globals: globals.browser },

@@ -1,5 +1,5 @@
 import Fastify, { LogController } from "fastify";
-import { guardShopperRoutes } from "./features/cards/access.js";
+import { guardShopperRoutes } from "./features/cards/index.js";
 import backOffice from "./office/routes.js";
 import { fromEachFeature } from "./platform/discover.js";
 import { pictureRoutes } from "./platform/files.js";

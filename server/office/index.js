@@ -36,5 +36,5 @@ export { asList, asText, blame, field, kindOfField, wrong } from "./fields.js";
 export { filter, formPage } from "./forms.js";
 export { page } from "./page.js";
 export { breachOf } from "./reading.js";
-export { PREFECTURE_OPTIONS, storePicker } from "./store-picker.js";
+export { brandOptions, PREFECTURE_OPTIONS, storePicker } from "./store-picker.js";
 export { say, yen } from "./words.js";

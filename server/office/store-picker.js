@@ -1,8 +1,10 @@
-import { PREFECTURES } from "../features/stores/index.js";
+import { allBrands, PREFECTURES } from "../features/stores/index.js";
 import { asList, asText, kindOfField, wrong } from "./fields.js";
 import { say } from "./words.js";
 
 export const PREFECTURE_OPTIONS = PREFECTURES.map(({ code, en, ja }) => [code, say(en, ja)]);
+
+export const brandOptions = async (ctx) => (await allBrands(ctx)).map(({ id, name }) => [id, name]);
 
 const picker = kindOfField("/office/views/fields/stores", {
   take: (sent) => asList(sent).map(asText),

@@ -1,5 +1,12 @@
-import { contentSection, field, say, STATE, stateOf, TITLE } from "../../office/index.js";
-import { allBrands } from "../stores/index.js";
+import {
+  brandOptions,
+  contentSection,
+  field,
+  say,
+  STATE,
+  stateOf,
+  TITLE,
+} from "../../office/index.js";
 import { createCoupon, findCoupon, updateCoupon, withdrawCoupon } from "./publishing.js";
 import { couponInputSchema } from "./schemas.js";
 
@@ -18,7 +25,7 @@ const fields = async (ctx, coupon) => ({
     width: "half",
   }),
   brand_ids: field.checkboxes(say("Brands", "対象ブランド"), {
-    options: (await allBrands(ctx)).map(({ id, name }) => [id, name]),
+    options: await brandOptions(ctx),
     optional: true,
     hint: say("With none ticked, every brand takes it.", "選ばない場合は全ブランドで使えます。"),
   }),

@@ -1,6 +1,5 @@
-import { field, PREFECTURE_OPTIONS, say, yen } from "../../office/index.js";
+import { brandOptions, field, PREFECTURE_OPTIONS, say, yen } from "../../office/index.js";
 import { maskCardNumber } from "../ledger/index.js";
-import { allBrands } from "../stores/index.js";
 import { importSection } from "./import-pages.js";
 
 const BRAND = say("Brand", "ブランド");
@@ -23,7 +22,7 @@ const stores = importSection({
   fillIns: async (ctx) => ({
     brand: field.select(BRAND, {
       ...FILL_IN,
-      options: (await allBrands(ctx)).map(({ id, name }) => [id, name]),
+      options: await brandOptions(ctx),
     }),
     prefecture: field.select(PREFECTURE, { ...FILL_IN, options: PREFECTURE_OPTIONS }),
   }),

@@ -2,7 +2,7 @@ import { inTransaction } from "../../platform/database.js";
 import { defineRefusals, refuse } from "../../platform/errors.js";
 import { postEntry } from "./entries.js";
 
-export const refuseReplacement = defineRefusals({
+const refuseReplacement = defineRefusals({
   already_replaced: {
     status: 409,
     en: "This card has already been replaced.",

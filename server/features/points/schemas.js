@@ -43,11 +43,9 @@ export const pointEventSchema = object({
 export const awardSchema = between(0, 100_000);
 
 // At the lowest rate, the smallest exchange still gives a loyalty point.
-export const rateSchema = { type: "number", minimum: 0.01, maximum: 100 };
+const rateSchema = { type: "number", minimum: 0.01, maximum: 100 };
 
 export const rankRuleSchema = object(
   {},
   { min_points_3m: between(0, 10_000_000), exchange_rate: rateSchema, rankup_bonus: awardSchema },
 );
-
-export const awardAmountsSchema = object({}, { my_store: awardSchema, referral: awardSchema });

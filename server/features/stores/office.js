@@ -1,4 +1,5 @@
 import {
+  brandOptions,
   contentSection,
   facts,
   field,
@@ -101,7 +102,7 @@ const stores = contentSection({
     ...(!store && { id: idField }),
     name: field.text(NAME),
     brand_id: field.select(BRAND, {
-      options: (await allBrands(ctx)).map(({ id, name }) => [id, name]),
+      options: await brandOptions(ctx),
     }),
     prefecture_code: field.select(say("Prefecture", "都道府県"), {
       options: PREFECTURE_OPTIONS,
