@@ -5,11 +5,6 @@ export const integer = { type: "integer" };
 export const number = { type: "number" };
 export const boolean = { type: "boolean" };
 export const instant = { type: "string", format: "date-time" };
-/** An instant as input: RFC 3339 also allows years, seconds and offsets that PostgreSQL does not. */
-export const givenInstant = {
-  ...instant,
-  pattern: "^2[0-8][0-9-]{8}T[0-9:]{6}[0-5][0-9](\\.[0-9]{1,9})?(Z|[+-](0[0-9]|1[0-4]):[0-9]{2})$",
-};
 export const date = { type: "string", format: "date" };
 export const uuid = { type: "string", pattern: "^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$" };
 export const noContent = { type: "null", description: "Done" };

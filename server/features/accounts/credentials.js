@@ -1,5 +1,5 @@
 import { hash, verify } from "@node-rs/argon2";
-import { refuse } from "../../platform/errors.js";
+import { invalidField } from "../../platform/fields.js";
 import { randomToken } from "../../platform/keys.js";
 
 const ADDRESS = /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]{1,64}@[a-z0-9-]+(\.[a-z0-9-]+)+$/;
@@ -8,7 +8,7 @@ const ADDRESS = /^[a-z0-9.!#$%&'*+/=?^_`{|}~-]{1,64}@[a-z0-9-]+(\.[a-z0-9-]+)+$/
 export function tidyEmail(typed) {
   const email = typed.normalize("NFKC").trim().toLowerCase();
   if (ADDRESS.test(email)) return email;
-  throw refuse.invalid_request({ cause: "email is not an e-mail address", field: "email" });
+  throw invalidField("email", "is not an e-mail address");
 }
 
 /** Argon2id, the library's default. */

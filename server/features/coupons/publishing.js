@@ -1,27 +1,13 @@
+import { randomUUID } from "node:crypto";
 import { inTransaction } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { found } from "../../platform/errors.js";
+import { filledIn, instantIn, invalidField } from "../../platform/fields.js";
 import { randomDigits } from "../../platform/keys.js";
 import { cancelBroadcast, queueBroadcast } from "../push/index.js";
 
 const FIELDS = `title, discount_text, conditions, valid_from, valid_to, brand_ids, promotion_code,
   point_cost, push`;
 const GIVEN = `select ${FIELDS} from json_populate_record(null::coupons, $1)`;
-
-const invalid = (field, must) => refuse.invalid_request({ cause: `${field} must ${must}`, field });
-
-function filledIn(input, field) {
-  const value = input[field].trim();
-  if (!value) throw invalid(field, "not be blank");
-  return value;
-}
-
-// Within the years that a list's cursor can hold.
-function instantIn(input, field) {
-  const instant = new Date(input[field]);
-  const year = instant.getUTCFullYear();
-  if (!(year >= 2000 && year < 3000)) throw invalid(field, "be a time from the year 2000 to 2999");
-  return instant;
-}
 
 async function checked({ db }, input) {
   const coupon = {
@@ -35,11 +21,13 @@ async function checked({ db }, input) {
     point_cost: input.point_cost ?? null,
     push: input.push ?? false,
   };
-  if (coupon.valid_to <= coupon.valid_from) throw invalid("valid_to", "be after valid_from");
+  if (coupon.valid_to <= coupon.valid_from)
+    throw invalidField("valid_to", "must be after valid_from");
   const unknown = await db.one("select unnest($1::text[]) as id except select id from brands", [
     coupon.brand_ids,
   ]);
-  if (unknown) throw invalid("brand_ids", `name brands that exist, which "${unknown.id}" is not`);
+  if (unknown)
+    throw invalidField("brand_ids", `must name brands that exist, which "${unknown.id}" is not`);
   return coupon;
 }
 
@@ -63,13 +51,13 @@ async function announce(ctx, coupon) {
 
 export const findCoupon = ({ db }, id) => db.one("select * from coupons where id = $1", [id]);
 
-/** `input` follows `couponInputSchema`. A missing promotion code is invented. */
+/** `input` follows `couponInputSchema`. A missing `id` or promotion code is invented. */
 export const createCoupon = (ctx, input) =>
   inTransaction(ctx, async (ctx) => {
     const coupon = await ctx.db.one(
-      `insert into coupons (${FIELDS}, created_at)
-       select *, $2::timestamptz from (${GIVEN}) given returning *`,
-      [JSON.stringify(await checked(ctx, input)), ctx.clock.now()],
+      `insert into coupons (${FIELDS}, created_at, id)
+       select *, $2::timestamptz, $3::uuid from (${GIVEN}) given returning *`,
+      [JSON.stringify(await checked(ctx, input)), ctx.clock.now(), input.id ?? randomUUID()],
     );
     return announce(ctx, coupon);
   });
@@ -83,9 +71,9 @@ export const updateCoupon = (ctx, id, changes) =>
     const wanted = await checked(ctx, { ...before, ...changes });
     // Members may hold it already, on the terms of its kind.
     if (Boolean(wanted.point_cost) !== Boolean(before.point_cost)) {
-      throw invalid(
+      throw invalidField(
         "point_cost",
-        before.point_cost ? "stay on a reward" : "stay empty on a coupon",
+        before.point_cost ? "must stay on a reward" : "must stay empty on a coupon",
       );
     }
     const coupon = await ctx.db.one(

@@ -1,60 +1,59 @@
 import { DAY, japanDate } from "../../platform/clock.js";
 import { inTransaction, violates } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { found } from "../../platform/errors.js";
+import { filledIn, instantIn, invalidField } from "../../platform/fields.js";
 import { PAGE_IDS } from "./flyers.js";
 
 const KEPT_AFTER_END = 90 * DAY;
 
-const invalid = (field, cause) => refuse.invalid_request({ field, cause: `${field} ${cause}` });
-
-function toColumns({ title, file_id, valid_from, valid_to, published_at }) {
-  const publishedAt = new Date(published_at);
-  if (!title.trim()) throw invalid("title", "must not be blank");
-  const instants = { valid_from, valid_to, published_at };
-  for (const [field, value] of Object.entries(instants)) {
-    const year = new Date(value).getUTCFullYear();
-    if (!(year >= 2000 && year < 3000)) throw invalid(field, "must be a date from 2000 to 2999");
-  }
-  if (valid_to < valid_from) throw invalid("valid_to", "must not be before valid_from");
+function toColumns(input) {
+  const { file_id, valid_from, valid_to } = input;
+  const title = filledIn(input, "title");
+  const [publishedAt] = ["published_at", "valid_from", "valid_to"].map((field) =>
+    instantIn(input, field),
+  );
+  if (valid_to < valid_from) throw invalidField("valid_to", "must not be before valid_from");
   const publishedOn = japanDate(publishedAt);
-  if (publishedOn > valid_to) throw invalid("published_at", "must not be after valid_to");
-  return [title.trim(), file_id, valid_from, valid_to, publishedAt, publishedOn];
+  if (publishedOn > valid_to) throw invalidField("published_at", "must not be after valid_to");
+  return [title, file_id, valid_from, valid_to, publishedAt, publishedOn];
 }
 
 /** A store that stays keeps its flyer's id, which pushes have named. */
-async function setStores({ db }, id, storeIds) {
-  if (storeIds.length === 0) throw invalid("store_ids", "must name at least one store");
+async function setStores({ db }, id, { store_ids: storeIds, flyer_id }) {
+  if (storeIds.length === 0) throw invalidField("store_ids", "must name at least one store");
   const unknown = await db.one(
     `select id from unnest($1::text[]) as wanted (id)
       where not exists (select from stores where id = wanted.id) limit 1`,
     [storeIds],
   );
-  if (unknown) throw invalid("store_ids", `names ${unknown.id}, which is not a store`);
+  if (unknown) throw invalidField("store_ids", `names ${unknown.id}, which is not a store`);
   await db.run(
     "delete from flyers where edition_id = $1 and store_id not in (select unnest($2::text[]))",
     [id, storeIds],
   );
   await db.run(
-    `insert into flyers (edition_id, store_id, valid_to)
-     select id, unnest($2::text[]), valid_to from flyer_editions where id = $1
-         on conflict do nothing`,
-    [id, storeIds],
+    `insert into flyers (id, edition_id, store_id, valid_to)
+     select coalesce($3, gen_random_uuid()), e.id, store_id, e.valid_to
+       from flyer_editions e, unnest($2::text[]) as store_id where e.id = $1
+         on conflict (edition_id, store_id) do nothing`,
+    [id, storeIds, flyer_id],
   );
 }
 
 const save = (ctx, input, sql, ...more) =>
   inTransaction(ctx, async (ctx) => {
     const { id } = found(await ctx.db.one(sql, [...toColumns(input), ...more]));
-    await setStores(ctx, id, input.store_ids);
+    await setStores(ctx, id, input);
     return getFlyerEdition(ctx, id);
   }).catch((error) => {
     if (!violates(error, "edition_has_an_upload")) throw error;
-    throw invalid("file_id", "is not a recent upload; upload the file again");
+    throw invalidField("file_id", "is not a recent upload; upload the file again");
   });
 
 /**
  * Publishes one upload at many stores, or schedules it if `published_at` is on a later day.
- * `input` follows `editionInputSchema`, and its `file_id` comes from `saveFlyerUpload`.
+ * `input` follows `editionInputSchema`, and its `file_id` comes from `saveFlyerUpload`. For one
+ * store, `flyer_id` may choose the flyer's id.
  */
 export const createFlyerEdition = (ctx, input) =>
   save(

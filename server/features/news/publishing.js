@@ -1,17 +1,15 @@
+import { randomUUID } from "node:crypto";
 import { inTransaction, violates } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { found } from "../../platform/errors.js";
+import { filledIn, instantIn, invalidField } from "../../platform/fields.js";
 import { cancelBroadcast, queueBroadcast } from "../push/index.js";
 import { toNotice } from "./feed.js";
 
-const invalid = (field, problem) => refuse.invalid_request({ cause: `${field} ${problem}`, field });
-
 function valuesOf(input) {
-  const [title, body] = ["title", "body"].map((field) => {
-    if (!input[field].trim()) throw invalid(field, "must not be blank");
-    return input[field].trim();
-  });
+  const [title, body] = ["title", "body"].map((field) => filledIn(input, field));
   const { store_id, picture_id, image_url, point_award, push = false } = input;
-  return [title, body, store_id, picture_id, image_url, point_award, push];
+  const publishedAt = input.published_at && instantIn(input, "published_at");
+  return [title, body, store_id, picture_id, image_url, point_award, push, publishedAt];
 }
 
 function planPush(ctx, { id, store_id, title, body, published_at, push, withdrawn }) {
@@ -30,8 +28,9 @@ async function write(ctx, sql, values) {
       return toNotice(notice);
     });
   } catch (error) {
-    if (violates(error, "notice_has_a_store")) throw invalid("store_id", "names no store");
-    if (violates(error, "notice_has_its_picture")) throw invalid("picture_id", "names no picture");
+    if (violates(error, "notice_has_a_store")) throw invalidField("store_id", "names no store");
+    if (violates(error, "notice_has_its_picture"))
+      throw invalidField("picture_id", "names no picture");
     throw error;
   }
 }
@@ -45,9 +44,12 @@ export const createNotice = (ctx, input) =>
   write(
     ctx,
     `insert into notices
-       (title, body, store_id, picture_id, image_url, point_award, push, published_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    [...valuesOf(input), input.published_at ?? ctx.clock.now()],
+       (title, body, store_id, picture_id, image_url, point_award, push, published_at, id)
+     values ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+    [
+      ...valuesOf({ ...input, published_at: input.published_at ?? ctx.clock.now() }),
+      input.id ?? randomUUID(),
+    ],
   );
 
 /** Replaces every field, the picture too, except a `published_at` that is left out. */
@@ -58,7 +60,7 @@ export const updateNotice = (ctx, id, input) =>
         set title = $1, body = $2, store_id = $3, picture_id = $4, image_url = $5,
             point_award = $6, push = $7, published_at = coalesce($8, published_at)
       where id = $9`,
-    [...valuesOf(input), input.published_at, id],
+    [...valuesOf(input), id],
   );
 
 /** Hides a notice and stops its push. The points that it gave stay. */

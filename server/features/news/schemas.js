@@ -2,7 +2,6 @@ import { fileId } from "../../platform/files.js";
 import {
   between,
   boolean,
-  givenInstant,
   instant,
   integer,
   nullable,
@@ -19,7 +18,7 @@ export const noticeInputSchema = object(
     // The id that `savePicture` gave.
     picture_id: nullable(fileId),
     image_url: nullable({ ...text(1, 2000), pattern: "^(https://|/)[^/\\s]\\S*$" }),
-    published_at: givenInstant,
+    published_at: instant,
     push: boolean,
   },
 );

@@ -1,5 +1,6 @@
 import { inTransaction, violates } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { found } from "../../platform/errors.js";
+import { invalidField } from "../../platform/fields.js";
 import { foldText } from "./fold-text.js";
 
 const UPSERT = `
@@ -44,7 +45,7 @@ export async function saveStores(ctx, stores) {
     });
   } catch (error) {
     if (!violates(error, "store_has_a_brand")) throw error;
-    throw refuse.invalid_request({ cause: "brand_id is not a known brand", field: "brand_id" });
+    throw invalidField("brand_id", "is not a known brand");
   }
 }
 

@@ -1,15 +1,17 @@
+import { randomUUID } from "node:crypto";
 import { violates } from "../../platform/database.js";
-import { found, refuse } from "../../platform/errors.js";
+import { found } from "../../platform/errors.js";
+import { filledIn, instantIn, invalidField } from "../../platform/fields.js";
 import { checkQuestions } from "./questions.js";
 
 const RECORD = "id, title, questions, point_award, closes_at, withdrawn, created_at";
 
-function valuesOf({ title, questions, point_award, closes_at }) {
-  if (!title.trim()) {
-    throw refuse.invalid_request({ cause: "title must not be blank", field: "title" });
-  }
-  return [title.trim(), JSON.stringify(checkQuestions(questions)), point_award, closes_at];
-}
+const valuesOf = (input) => [
+  filledIn(input, "title"),
+  JSON.stringify(checkQuestions(input.questions)),
+  input.point_award,
+  instantIn(input, "closes_at"),
+];
 
 /** A survey as staff see it, closed or withdrawn too. */
 export const getSurveyRecord = async ({ db }, id) =>
@@ -17,9 +19,9 @@ export const getSurveyRecord = async ({ db }, id) =>
 
 export const createSurvey = ({ db, clock }, input) =>
   db.one(
-    `insert into surveys (title, questions, point_award, closes_at, created_at)
-     values ($1, $2, $3, $4, $5) returning ${RECORD}`,
-    [...valuesOf(input), clock.now()],
+    `insert into surveys (title, questions, point_award, closes_at, created_at, id)
+     values ($1, $2, $3, $4, $5, $6) returning ${RECORD}`,
+    [...valuesOf(input), clock.now(), input.id ?? randomUUID()],
   );
 
 /** Everything but the questions can still change once somebody has answered. */
@@ -34,10 +36,7 @@ export async function updateSurvey({ db }, id, input) {
     );
   } catch (error) {
     if (!violates(error, "answered_questions_are_frozen")) throw error;
-    throw refuse.invalid_request({
-      cause: "questions cannot change once somebody has answered them",
-      field: "questions",
-    });
+    throw invalidField("questions", "cannot change once somebody has answered them");
   }
 }
 

@@ -1,4 +1,4 @@
-import { refuse } from "../../platform/errors.js";
+import { invalidField } from "../../platform/fields.js";
 
 // jsonb refuses half of a surrogate pair, which is what cutting an emoji at a limit leaves.
 const tidy = (words) => words.trim().toWellFormed();
@@ -6,7 +6,7 @@ const tidy = (words) => words.trim().toWellFormed();
 const hasRepeats = (values) => new Set(values).size < values.length;
 
 function demand(isMet, field, problem) {
-  if (!isMet) throw refuse.invalid_request({ cause: `${field} ${problem}`, field });
+  if (!isMet) throw invalidField(field, problem);
 }
 
 /** The questions as they are stored, or a refusal that names what nobody could answer. */

@@ -2,7 +2,6 @@ import {
   arrayOf,
   between,
   boolean,
-  givenInstant,
   instant,
   integer,
   object,
@@ -28,7 +27,7 @@ export const surveyInputSchema = object({
   title: text(1, 200),
   questions: arrayOf(questionSchema, { minItems: 1, maxItems: MOST_QUESTIONS }),
   point_award: between(0, 100_000),
-  closes_at: givenInstant,
+  closes_at: instant,
 });
 
 export const answersSchema = {
