@@ -25,6 +25,9 @@ test("an empty body counts as {}; a broken or huge one is refused", async () => 
       body,
     });
   assert.equal((await post("")).status, 201);
+  const asForm = (fields) =>
+    fetch(`${url}/demo/cards`, { method: "POST", body: new URLSearchParams(fields) });
+  assert.deepEqual([(await asForm({})).status, (await asForm({ pin: "1234" })).status], [201, 400]);
   assert.equal((await post("{")).status, 400);
   assertRefused(await api.post("/demo/cards", { pin: "1".repeat(65 * 1024) }), 413, "too_large");
   const member = await api.member();

@@ -16,6 +16,10 @@ export function readRequestsStrictly(app) {
   app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
     body === "" ? done(null, {}) : parseJson(request, body, done),
   );
+  // Some HTTP clients label a missing body as a form.
+  app.addContentTypeParser("*", { parseAs: "string" }, (request, body, done) =>
+    done(body ? refuse.invalid_request({ cause: "the body must be application/json" }) : null),
+  );
   app.addHook("preValidation", (request, reply, done) => {
     if (request.body === undefined) request.body = {};
     // An empty value, as in `?brand_id=`, means that none was given.
