@@ -22,7 +22,8 @@ const SNUG = { bars: 64, qr: 146, gap: space.tight, top: space.gap };
 function useSizes() {
   const { height } = useWindowDimensions();
   if (height < 640) return SNUG;
-  return height < 800 ? MIDDLING : ROOMY;
+  if (height < 720) return MIDDLING;
+  return height < 800 ? { ...MIDDLING, qr: ROOMY.qr } : ROOMY;
 }
 
 /** The code, or the room that it is about to take. The warning is outside the part that scrolls. */
