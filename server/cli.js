@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
+import { addBackupCommands } from "./backup/commands.js";
 import { addStaffCommands } from "./office/commands.js";
 import { databaseOption } from "./platform/command.js";
 import { loadConfig } from "./platform/config.js";
@@ -7,6 +8,9 @@ import { locateDatabase, openContext } from "./platform/context.js";
 import { fromEachFeature } from "./platform/discover.js";
 import { OperatorError } from "./platform/errors.js";
 import { listen } from "./serve.js";
+
+// Inside the 30 seconds that supervisors commonly allow before they kill.
+const STOP_WITHIN_MS = 25_000;
 
 const program = new Command("retail-loyalty")
   .description("The loyalty app's backend, till API and back office")
@@ -20,10 +24,18 @@ const serverCommand = (name, description) =>
     .option("--host <address>", "the address to listen on (default: 127.0.0.1)")
     .addOption(databaseOption());
 
-function closeOnSignal(server) {
-  let closing;
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.on(signal, () => (closing ??= server.close()));
+function closeOnSignal({ ctx: { log }, close }) {
+  function giveUp() {
+    log.error("stopped with work unfinished; jobs will run again");
+    process.exit(1);
+  }
+  function stop() {
+    log.info("stopping");
+    setTimeout(giveUp, STOP_WITHIN_MS).unref();
+    return close();
+  }
+  let stopping;
+  for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => (stopping ??= stop()));
 }
 
 serverCommand("demo", "run with sample data, the app preview and a till simulator")
@@ -51,6 +63,7 @@ serverCommand("serve", "run the real service").action(async ({ port, host, datab
 });
 
 addStaffCommands(program);
+addBackupCommands(program);
 for (const addCommands of await fromEachFeature("commands.js")) addCommands(program);
 
 try {

@@ -25,10 +25,6 @@ export async function checkPassword(ctx, { email: typed, password, ip }) {
 /** A session token. It is good for nothing if `password_hash` has been replaced meanwhile. */
 export async function startSession({ db, clock }, { id, password_hash = null }) {
   const token = randomToken();
-  await db.run("delete from staff_sessions where staff_id = $1 and expires_at <= $2", [
-    id,
-    clock.now(),
-  ]);
   await db.run(
     `insert into staff_sessions (token_hash, staff_id, expires_at)
      select $1, id, $3 from staff

@@ -18,6 +18,11 @@ const schema = {
     APP_LINK_BASE: text("retailloyalty://"),
     DATABASE_URL: text(""),
     DATABASE_POOL_SIZE: whole(16, 2, 500),
+    DATABASE_TIMEOUT_SECONDS: whole(10, 1, 600),
+    CLIENT_TIMEOUT_SECONDS: whole(30, 1, 600),
+    OVERLOAD_MS: whole(2000, 50, 600_000),
+    METRICS_PORT: { type: "integer", minimum: 0, maximum: 65535 },
+    METRICS_HOST: text("127.0.0.1"),
     SECRET_KEY: text(""),
     SMTP_URL: text("", { pattern: "^(smtps?://.+)?$" }),
     MAIL_FROM: text("Retail Group Loyalty <no-reply@localhost>"),
@@ -33,6 +38,8 @@ const schema = {
     PUSH_RELAY_TOKEN: text(""),
   },
 };
+
+export const SETTINGS = Object.keys(schema.properties);
 
 /** Reads the settings from the environment; `overrides` (command-line flags) win. */
 export function loadConfig(overrides = {}) {

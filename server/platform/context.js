@@ -1,19 +1,18 @@
-import { fileURLToPath } from "node:url";
-import { runner } from "node-pg-migrate";
 import { createClock } from "./clock.js";
-import { isPostgresUrl, isUnreachable, openDatabase } from "./database.js";
+import { holdingLock, isPostgresUrl, isUnreachable, openDatabase } from "./database.js";
 import { OperatorError } from "./errors.js";
-import { DEMO_KEY, findSecretKey, keyedHasher } from "./keys.js";
+import { hasherFor } from "./keys.js";
 import { createLog } from "./log.js";
 import { createMailer } from "./mail.js";
+import { migrate } from "./migrations.js";
 
-const SET_UP_LOCK = 7_265_746_169;
 const DEFAULT_FOLDER = "retail-loyalty-data";
 
 /** Where a command other than `demo` finds its database. */
 export const locateDatabase = (config, flag) => flag || config.DATABASE_URL || DEFAULT_FOLDER;
 
-async function readInstallation(db) {
+/** `{kind, key_check}`, or undefined for a database that holds nothing yet. */
+export async function readInstallation(db) {
   const { is_ours, tables } = await db.one(`
     select to_regclass('installation') is not null as is_ours,
            (select count(*) from pg_tables
@@ -22,16 +21,23 @@ async function readInstallation(db) {
   if (tables > 0) throw new OperatorError("This database holds tables of another program.");
 }
 
-const migrate = (db) =>
-  runner({
-    dbClient: db.client,
-    dir: fileURLToPath(new URL("../migrations", import.meta.url)),
-    migrationsTable: "migrations",
-    direction: "up",
-    singleTransaction: true,
-    noLock: true,
-    log: () => {},
-  });
+/** Opens a database as it is, neither checked nor migrated. */
+export async function connect(location, config, log) {
+  const db = await openDatabase(location, config, log);
+  try {
+    await db.run("select");
+  } catch (error) {
+    await db.close();
+    if (isPostgresUrl(location) && (isUnreachable(error) || /^(28|3D)/.test(error.code))) {
+      throw new OperatorError(`Cannot open the database: ${error.message || error.code}`);
+    }
+    throw error;
+  }
+  return db;
+}
+
+/** Instances that start together, and a restore, take turns at setting a database up. */
+export const whileSettingUp = (db, work) => holdingLock(db, "set-up", work);
 
 async function setUp(ctx, db, { location, kind, seed, fresh }) {
   let installation = await readInstallation(db);
@@ -48,13 +54,8 @@ async function setUp(ctx, db, { location, kind, seed, fresh }) {
     installation = undefined;
   }
   ctx.isDemo = (installation?.kind ?? kind) === "demo";
-  ctx.keyedHash = keyedHasher(
-    ctx.isDemo ? DEMO_KEY : findSecretKey(ctx.config, location, { isNew: !installation }),
-  );
-  const keyCheck = ctx.keyedHash("key check");
-  if (installation && !keyCheck.equals(installation.key_check)) {
-    throw new OperatorError("The secret key is not the one that this database was made with.");
-  }
+  const { keyedHash, keyCheck } = hasherFor(ctx.config, location, installation ?? { kind });
+  ctx.keyedHash = keyedHash;
   await migrate(db);
   if (installation) return;
   await db.transaction(async (db) => {
@@ -71,23 +72,16 @@ async function setUp(ctx, db, { location, kind, seed, fresh }) {
  * argument: `{config, db, clock, log, mailer, keyedHash, isDemo}`.
  *
  * `kind` is "demo" or "live" to insist on one, or absent to accept either. `seed` fills a new
- * database, and `fresh` first empties a demo's. Instances that start together take turns under one lock.
+ * database, and `fresh` first empties a demo's.
  */
 export async function openContext({ config, location = "", mailer, logStream, ...how }) {
   const log = createLog(config.LOG_LEVEL, logStream);
-  const db = await openDatabase(location, { poolSize: config.DATABASE_POOL_SIZE, log });
+  const db = await connect(location, config, log);
   const ctx = { config, db, log, clock: createClock(), mailer: mailer ?? createMailer(config) };
   try {
-    await db.connection(async (db) => {
-      await db.run("select pg_advisory_lock($1)", [SET_UP_LOCK]);
-      await setUp(ctx, db, { location, ...how });
-      await db.run("select pg_advisory_unlock($1)", [SET_UP_LOCK]);
-    });
+    await whileSettingUp(db, (db) => setUp(ctx, db, { location, ...how }));
   } catch (error) {
     await db.close();
-    if (isPostgresUrl(location) && (isUnreachable(error) || /^(28|3D)/.test(error.code))) {
-      throw new OperatorError(`Cannot open the database: ${error.message || error.code}`);
-    }
     throw error;
   }
   return ctx;

@@ -1,4 +1,5 @@
 import pg from "pg";
+import { watchConnections } from "./watchdog.js";
 
 const { builtins, getTypeParser } = pg.types;
 const parsers = { [builtins.INT8]: Number, [builtins.DATE]: String };
@@ -45,21 +46,32 @@ function onConnection(client, isInTransaction = false) {
 
 export const isPostgresUrl = (location) => /^postgres(ql)?:\/\//.test(location);
 
+const serverPoolConfig = (connectionString, { DATABASE_POOL_SIZE, DATABASE_TIMEOUT_SECONDS }) => ({
+  connectionString,
+  max: DATABASE_POOL_SIZE,
+  connectionTimeoutMillis: DATABASE_TIMEOUT_SECONDS * 1000,
+  lock_timeout: DATABASE_TIMEOUT_SECONDS * 1000,
+  // Frees the cards that an instance had locked when it froze or lost its network.
+  idle_in_transaction_session_timeout: 60_000,
+  // A connection keeps its plans, and one made for a tiny table scans it however it grows.
+  maxLifetimeSeconds: 300,
+  keepAlive: true,
+});
+
 /** Opens PostgreSQL at a URL, or the embedded engine in a folder (in memory when there is none). */
-export async function openDatabase(location, { poolSize, log }) {
+export async function openDatabase(location, config, log) {
   const embedded = isPostgresUrl(location)
     ? null
     : await (await import("./embedded.js")).openEmbedded(location);
   const pool = new pg.Pool({
     types,
     idleTimeoutMillis: 0,
-    ...(embedded?.poolConfig ?? {
-      connectionString: location,
-      max: poolSize,
-      connectionTimeoutMillis: 5000,
-      keepAlive: true,
-    }),
+    ...(embedded?.poolConfig ?? serverPoolConfig(location, config)),
   });
+  const seconds = config.DATABASE_TIMEOUT_SECONDS;
+  const stopWatching = embedded
+    ? null
+    : watchConnections(pool, { connectionString: location, seconds, log });
   pool.on("error", (err) => log.warn({ err }, "an idle database connection was lost"));
   // A connection that drops while lent out fails its query and also emits this event.
   pool.on("connect", (client) => client.on("error", () => {}));
@@ -81,8 +93,14 @@ export async function openDatabase(location, { poolSize, log }) {
     ),
     connection: (work) => withClient((client) => work(onConnection(client))),
     transaction: (work) => withClient((client) => onConnection(client).transaction(work)),
+    load: () => ({
+      busy: pool.totalCount - pool.idleCount,
+      idle: pool.idleCount,
+      waiting: pool.waitingCount,
+    }),
     async close() {
       await pool.end();
+      stopWatching?.();
       await embedded?.close();
     },
   };
@@ -94,9 +112,29 @@ export async function openDatabase(location, { poolSize, log }) {
  */
 export const inTransaction = (ctx, work) => ctx.db.transaction((db) => work({ ...ctx, db }));
 
+/**
+ * Runs `work(db)` on one connection, while no other instance runs work of that name, however long
+ * the wait. The lock ends with the connection, so the next in line takes over from one that dies.
+ */
+export const holdingLock = (db, name, work) =>
+  db.connection(async (db) => {
+    const key = "hashtextextended($1, 1)";
+    await db.run(`select set_config('lock_timeout', '0', true), pg_advisory_lock(${key})`, [name]);
+    try {
+      return await work(db);
+    } finally {
+      // As with a rollback, the first error is the one worth reporting.
+      await db.run(`select pg_advisory_unlock(${key})`, [name]).catch(() => {});
+    }
+  });
+
 export const violates = (error, constraint) => error.constraint === constraint;
 
-/** Whether an error means that the database cannot be reached just now. */
+/** Whether an error means that the database cannot be reached, or cannot do the work, just now. */
 export const isUnreachable = (error) =>
-  /^(08|53|57P0|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/.test(error.code ?? "") ||
-  /Connection terminated|timeout exceeded when trying to connect|not queryable/.test(error.message);
+  /^(08|53|55P03|57P0|25006|25P03|E(HOST|NET)UNREACH|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN)/.test(
+    error.code ?? "",
+  ) ||
+  /Connection terminated|timeout exceeded when trying to connect|not queryable|after calling end/.test(
+    error.message,
+  );

@@ -35,6 +35,10 @@ test("an empty body counts as {}; a broken or huge one is refused", async () => 
   assertRefused(await api.get("/v1/%zz"), 400, "invalid_request");
 });
 
+test("a number too large to hold is out of bounds", async () => {
+  assertRefused(await api.get("/v1/stores?prefecture_code=1e400"), 400, "invalid_request");
+});
+
 test("refusals speak the caller's language", async () => {
   const messageFor = async (language) =>
     (await api.with({ "accept-language": language }).get("/v1/nothing")).body.error.message;

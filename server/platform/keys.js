@@ -5,7 +5,7 @@ import { isPostgresUrl } from "./database.js";
 import { OperatorError } from "./errors.js";
 
 /** Public on purpose: any command can open a demo's database. */
-export const DEMO_KEY = "the-demo-key-is-public-and-protects-nothing";
+const DEMO_KEY = "the-demo-key-is-public-and-protects-nothing";
 
 export const randomToken = () => randomBytes(32).toString("base64url");
 
@@ -18,7 +18,7 @@ export const randomText = (alphabet, length) =>
 export const randomDigits = (length) => randomText("0123456789", length);
 
 /** `keyedHash("pin", number, pin)`: for short secrets, which a plain hash would not hide. */
-export const keyedHasher =
+const keyedHasher =
   (secretKey) =>
   (...parts) =>
     createHmac("sha256", secretKey).update(JSON.stringify(parts)).digest();
@@ -26,7 +26,7 @@ export const keyedHasher =
 export const keyFileOf = (folder) => `${path.resolve(folder)}.key`;
 
 /** SECRET_KEY, or else the file beside an embedded database, which a new database is given. */
-export function findSecretKey(config, location, { isNew }) {
+function findSecretKey(config, location, { isNew }) {
   if (config.SECRET_KEY) {
     if (config.SECRET_KEY.length >= 32 && config.SECRET_KEY !== DEMO_KEY) return config.SECRET_KEY;
     throw new OperatorError("SECRET_KEY must be a secret of at least 32 characters.");
@@ -44,4 +44,15 @@ export function findSecretKey(config, location, { isNew }) {
     fs.writeFileSync(file, `${randomToken()}\n`, { mode: 0o600, flag: "wx", flush: true });
   }
   return fs.readFileSync(file, "utf8").trim();
+}
+
+/** The `keyedHash` of an installation. One that has a `key_check` already must match the key. */
+export function hasherFor(config, location, { kind, key_check }) {
+  const key = kind === "demo" ? DEMO_KEY : findSecretKey(config, location, { isNew: !key_check });
+  const keyedHash = keyedHasher(key);
+  const keyCheck = keyedHash("key check");
+  if (key_check && !keyCheck.equals(key_check)) {
+    throw new OperatorError("The secret key is not the one that this database was made with.");
+  }
+  return { keyedHash, keyCheck };
 }

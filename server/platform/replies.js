@@ -25,12 +25,18 @@ export function toRefusal(error, request) {
   if (NUL_IN_TEXT.includes(error.code)) {
     return refuse.invalid_request({ cause: "text must not hold a NUL character" });
   }
-  request.log.error({ err: error, route: request.routeOptions.url }, "a request failed");
-  return isUnreachable(error) ? refuse.unavailable() : refuse.internal_error();
+  const about = { err: error, route: request.routeOptions.url };
+  if (isUnreachable(error)) {
+    request.log.warn(about, "the database is unavailable");
+    return refuse.unavailable();
+  }
+  request.log.error(about, "a request failed");
+  return refuse.internal_error();
 }
 
 export function sendRefusal(error, request, reply) {
   const refusal = toRefusal(error, request);
+  if (refusal.code === "unavailable") reply.header("retry-after", 1);
   reply.code(refusal.status).send(refusal.bodyIn(languageOf(request)));
 }
 

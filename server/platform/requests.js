@@ -5,11 +5,25 @@ import { refuse } from "./errors.js";
 const createAjv = (coerceTypes) =>
   addFormats(new Ajv({ coerceTypes, useDefaults: true, removeAdditional: true }));
 
+/** Whether a path is of the JSON API, for phones or for tills. */
+export const isApiPath = (path) => /^(\/till)?\/v1\//.test(path);
+
+/** A path or query is text, so it is coerced. */
+function fromText(coerce, check) {
+  return (values) => {
+    if (!coerce(values)) return { error: coerce.errors };
+    // Ajv turns "1e400" into Infinity and then skips the number's bounds.
+    return check(values) || { error: check.errors };
+  };
+}
+
 /** How requests are read: JSON bodies are never coerced, and a missing body counts as `{}`. */
 export function readRequestsStrictly(app) {
   const [exact, coercing] = [createAjv(false), createAjv(true)];
   app.setValidatorCompiler(({ schema, httpPart }) =>
-    (httpPart === "body" ? exact : coercing).compile(schema),
+    httpPart === "body"
+      ? exact.compile(schema)
+      : fromText(coercing.compile(schema), exact.compile(schema)),
   );
 
   const parseJson = app.getDefaultJsonParser("error", "error");

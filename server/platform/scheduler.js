@@ -35,6 +35,7 @@ function createRunner(ctx, job) {
   const cron = new Cron(job.cron, { timezone: JAPAN });
   let nextDue = 0;
   let current = null;
+  let failures = 0;
 
   async function runIfDue() {
     const now = ctx.clock.now();
@@ -47,6 +48,7 @@ function createRunner(ctx, job) {
       else isFinished = await runOnce(ctx, job, slot);
     } catch (err) {
       isFinished = false;
+      failures++;
       ctx.log.error({ err, job: job.name }, "a job failed");
     }
     nextDue = isFinished ? cron.nextRun(slot) : now.getTime() + 5000;
@@ -55,6 +57,7 @@ function createRunner(ctx, job) {
   return {
     tick: () => (current ??= runIfDue().finally(() => (current = null))),
     idle: () => current,
+    failures: () => [job.name, failures],
   };
 }
 
@@ -79,6 +82,8 @@ export function createScheduler(ctx, jobs) {
         for (const runner of turn) await runner.tick();
       }
     },
+    /** `[name, count]` for each job. */
+    failures: () => runners.map((runner) => runner.failures()),
     async stop() {
       clearInterval(timer);
       await allIdle();

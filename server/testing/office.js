@@ -5,7 +5,8 @@ import { addStaff } from "../office/staff.js";
 export const STAFF_PASSWORD = "a staff test password";
 
 const ENTITIES = { amp: "&", lt: "<", gt: ">", quot: '"', "#39": "'" };
-const decode = (html) => html.replace(/&(amp|lt|gt|quot|#39);/g, (_, name) => ENTITIES[name]);
+export const decode = (html) =>
+  html.replace(/&(amp|lt|gt|quot|#39);/g, (_, name) => ENTITIES[name]);
 
 function encode(fields) {
   const entries = Object.entries(fields).flatMap(([name, sent]) =>
@@ -22,9 +23,7 @@ function encode(fields) {
  * wrongFields}`: `text` is what the page's main part says, `secret` what it shows only once, and
  * `wrongFields` the names of the fields that it refuses.
  */
-export function officeClient(url, headers = {}) {
-  const cookies = new Map();
-
+export function officeClient(url, headers = {}, cookies = new Map()) {
   async function send(method, path, body) {
     const cookie = [...cookies.values()].join("; ");
     const response = await fetch(url + path, {

@@ -20,9 +20,10 @@ const startLive = async ({ settings, database, logStream }) =>
 /**
  * Starts a server in this process, on a free loopback port and a database of its own, and returns
  * `{url, api, ctx, app, database, logs, close}`. It is a demo unless `live` is set. Pass another
- * server's `database` for a second instance, which needs PostgreSQL.
+ * server's `database` for a second instance, which needs PostgreSQL. Errors are printed unless
+ * `isQuiet`.
  */
-export async function startServer({ settings, live, database } = {}) {
+export async function startServer({ settings, live, database, isQuiet } = {}) {
   const own = !database && process.env.TEST_DATABASE_URL ? await createDatabase() : null;
   const logs = [];
   const options = {
@@ -31,7 +32,7 @@ export async function startServer({ settings, live, database } = {}) {
     logStream: {
       write(line) {
         logs.push(line);
-        if (JSON.parse(line).level >= 50) process.stderr.write(line);
+        if (!isQuiet && JSON.parse(line).level >= 50) process.stderr.write(line);
       },
     },
   };

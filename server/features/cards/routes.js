@@ -47,9 +47,9 @@ export default async function cardRoutes(app) {
         querystring: object(
           {},
           {
-            month: { type: "string", pattern: "^([12][0-9]{3}-(0[1-9]|1[0-2]))?$" },
-            channel: oneOf("", ...channelSchema.enum),
-            kind: oneOf("", ...kindSchema.enum),
+            month: { type: "string", pattern: "^[12][0-9]{3}-(0[1-9]|1[0-2])$" },
+            channel: oneOf(...channelSchema.enum),
+            kind: oneOf(...kindSchema.enum),
             cursor,
           },
         ),

@@ -13,7 +13,7 @@ export default async function couponRoutes(app) {
       config: { access: "card" },
       schema: {
         summary: "The member's active coupons, or those used and expired",
-        querystring: object({}, { tab: oneOf("", "active", "past"), cursor }),
+        querystring: object({}, { tab: oneOf("active", "past"), cursor }),
         response: { 200: listOf(couponSchema) },
       },
     },

@@ -35,7 +35,6 @@ const outcomeSchema = object({
 });
 
 const params = object({ id: uuid });
-const orEmpty = (schema) => ({ anyOf: [schema, { const: "" }] });
 
 export default async function payRoutes(app) {
   const { ctx } = app;
@@ -64,7 +63,7 @@ export default async function payRoutes(app) {
         params,
         querystring: object(
           {},
-          { wait: orEmpty({ ...between(0, 8), type: "number" }), seen: orEmpty(between(0, 1e6)) },
+          { wait: { ...between(0, 8), type: "number" }, seen: between(0, 1e6) },
         ),
         response: { 200: outcomeSchema },
       },

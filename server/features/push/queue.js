@@ -1,22 +1,13 @@
+import { holdingLock } from "../../platform/database.js";
+
 const BATCH = 2000;
 
 /** The setting that governs each kind of push. */
 export const WANTS_PUSH = (user, kind) => `case ${kind} when 'flyer' then ${user}.notify_flyers
   when 'news' then ${user}.notify_news else ${user}.notify_coupons end`;
 
-/**
- * Runs `work` on one connection, while no other instance runs work of that name. The lock ends
- * with the connection, so the next in line takes over from an instance that dies.
- */
-export const inTurn = (ctx, name, work) =>
-  ctx.db.connection(async (db) => {
-    await db.run("select pg_advisory_lock(hashtextextended($1, 1))", [name]);
-    try {
-      return await work({ ...ctx, db });
-    } finally {
-      await db.run("select pg_advisory_unlock(hashtextextended($1, 1))", [name]);
-    }
-  });
+/** Runs `work` on one connection, while no other instance runs work of that name. */
+export const inTurn = (ctx, name, work) => holdingLock(ctx.db, name, (db) => work({ ...ctx, db }));
 
 // Locking the user's row makes an account that is being deleted drop out, not fail the batch.
 const INSERT = `

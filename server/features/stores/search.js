@@ -37,7 +37,8 @@ async function findWithin(db, search, radiusKm) {
     const reach = radiusKm / km;
     where.push(`${axis} between ${bind(search[axis] - reach)} and ${bind(search[axis] + reach)}`);
   }
-  const [lat, lng] = [search.lat, search.lng].map(bind);
+  // Rounded, because PostgreSQL refuses arithmetic that underflows.
+  const [lat, lng] = [search.lat, search.lng].map((degrees) => bind(degrees.toFixed(9)));
   const nearest = await select(
     `${STORE_COLUMNS}, 2 * ${EARTH_RADIUS_KM} * asin(sqrt(
        sin(radians(lat - ${lat}) / 2) ^ 2 +
