@@ -73,9 +73,9 @@ export const updateFlyerEdition = (ctx, id, input) =>
     id,
   );
 
-/** Hides an edition and its files at every store; `withdrawn` false brings it back. */
-export async function withdrawFlyerEdition({ db }, id, withdrawn = true) {
-  found(await db.run("update flyer_editions set withdrawn = $2 where id = $1", [id, withdrawn]));
+/** Hides an edition and its files at every store. */
+export async function withdrawFlyerEdition({ db }, id) {
+  found(await db.run("update flyer_editions set withdrawn = true where id = $1", [id]));
 }
 
 const EDITION = `e.id, e.title, e.file_id, u.thumbnail_id, u.is_pdf, e.valid_from, e.valid_to,

@@ -96,10 +96,15 @@ test("one edition is edited and withdrawn at all its stores, which keep their fl
   await withdrawFlyerEdition(ctx, id);
   assert.deepEqual(await statusesOf(paths), [404, 404, 404, 404]);
   assert.deepEqual(await currentFlyers(ctx, added), []);
-  await withdrawFlyerEdition(ctx, id, false);
-  assert.deepEqual(await statusesOf(paths), [200, 200, 200, 200]);
-  await withdrawStore(ctx, kept);
-  assert.deepEqual(await statusesOf(paths), [404, 404, 404, 404]);
+});
+
+test("a withdrawn store's flyer and its files are gone", async () => {
+  const store = await api.make("stores");
+  const flyer = await api.make("flyers", { store_id: store.id });
+  const paths = [`/v1/flyers/${flyer.id}`, flyer.file_url, flyer.thumbnail_url];
+  assert.deepEqual(await statusesOf(paths), [200, 200, 200]);
+  await withdrawStore(ctx, store.id);
+  assert.deepEqual(await statusesOf(paths), [404, 404, 404]);
 });
 
 test("a bad edition is refused by field, and changes nothing", async () => {
