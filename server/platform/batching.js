@@ -9,11 +9,12 @@ const MOST_KEYS = 64;
  */
 export function batchedRead(select) {
   // The subqueries hide the batch's size from the planner, which would otherwise plan each afresh,
-  // and the limit keeps each key a lookup by index.
+  // and the limit keeps each key a lookup by index. The offset keeps `asked.at` a plain column:
+  // a SQL function that is passed a subquery is not inlined, and then reads every store's rows.
   const text = `
     select asked.place, answer.*
       from (select key, place, (select $2::timestamptz) as at
-              from unnest((select $1::bytea[])) with ordinality as given (key, place)) asked,
+              from unnest((select $1::bytea[])) with ordinality as given (key, place) offset 0) asked,
            lateral (${select} limit 1) answer`;
   const filling = new WeakMap();
 

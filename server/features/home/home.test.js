@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { startServer } from "../../testing/servers.js";
+import { readHome } from "./home.js";
 
-const { api, close } = await startServer();
+const { api, ctx, close } = await startServer();
 after(close);
 
 test("Home says what the separate routes say, and hides my stores without a card", async () => {
@@ -37,4 +38,14 @@ test("Home says what the separate routes say, and hides my stores without a card
   await member.api.delete("/v1/card");
   const { card, my_stores } = await get("/v1/home");
   assert.deepEqual([card, my_stores], [null, []]);
+});
+
+test("Home's SQL functions are inlined, so that it reads only the member's own stores", async () => {
+  let plan;
+  async function rows(text, values) {
+    plan = JSON.stringify(await ctx.db.rows(`explain ${text}`, values));
+    return [];
+  }
+  await assert.rejects(readHome({ ...ctx, db: { rows } }, Buffer.alloc(32)));
+  assert.deepEqual(plan.match(/(?<=Function Scan on )\w+/g), ["unnest"]);
 });
