@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
@@ -6,6 +7,7 @@ import { after, test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { loadConfig } from "../platform/config.js";
 import { connect } from "../platform/context.js";
+import { storeFile } from "../platform/files.js";
 import { assertRefused } from "../testing/client.js";
 import { createDatabase, onlyOnEmbedded, onlyOnPostgres, querySql } from "../testing/databases.js";
 import { countRows } from "../testing/every-table.js";
@@ -140,19 +142,27 @@ test("move takes a folder to PostgreSQL, and says where its key is", onlyOnPostg
   assert.match(await run(["verify"], target, { exits: 1 }), /newer release/);
 });
 
-test("a backup taken while tills are paying is of one instant", onlyOnPostgres, async (t) => {
-  const { api, database, close } = await startServer();
-  t.after(close);
-  const till = await openTill(api);
-  const { plastic } = await cardHolder(api, till, { balance_yen: 1_000_000 });
-  const file = path.join(scratch, "busy.gz");
-  let isDone = false;
-  const backingUp = run(["backup", file], database).finally(() => (isDone = true));
-  while (!isDone) await till.pay({ ...plastic, amount_yen: 1 });
-  await backingUp;
+test(
+  "a backup taken while tills are paying is of one instant, files and all",
+  onlyOnPostgres,
+  async (t) => {
+    const { api, ctx, database, close } = await startServer();
+    t.after(close);
+    const till = await openTill(api);
+    const { plastic } = await cardHolder(api, till, { balance_yen: 1_000_000 });
+    const large = randomBytes(3_000_000);
+    const fileId = await storeFile(ctx, large, "application/pdf");
+    const file = path.join(scratch, "busy.gz");
+    let isDone = false;
+    const backingUp = run(["backup", file], database).finally(() => (isDone = true));
+    while (!isDone) await till.pay({ ...plastic, amount_yen: 1 });
+    await backingUp;
 
-  const copy = await emptyPlace();
-  await run(["restore", file], copy, { key: "" });
-  const restored = await startServer({ database: copy });
-  await assertLedgerSound(restored.ctx).finally(restored.close);
-});
+    const copy = await emptyPlace();
+    await run(["restore", file], copy, { key: "" });
+    const restored = await startServer({ database: copy });
+    await assertLedgerSound(restored.ctx).finally(restored.close);
+    const [{ bytes }] = await querySql(copy, "select bytes from files where id = $1", [fileId]);
+    assert.ok(bytes.equals(large));
+  },
+);

@@ -3,10 +3,21 @@ import { listTables, PORTABLE_TEXT } from "./tables.js";
 
 export const FORMAT = "retail-loyalty backup 1";
 
-async function* rowsOf(db, { name, has_large_values }) {
+const BATCH = { rows: 2000, bytes: 2e6 };
+
+/** Large values, such as files, go a few or one at a time. */
+async function batchSizeOf(db, { name, largest_value }) {
+  if (!largest_value) return BATCH.rows;
+  const { bytes } = await db.one(`select max(${largest_value}) as bytes from ${name}`);
+  return Math.min(BATCH.rows, Math.ceil(BATCH.bytes / bytes));
+}
+
+async function* rowsOf(db, table) {
+  const { name } = table;
+  const size = await batchSizeOf(db, table);
   await db.run(`declare dump no scroll cursor for select row(t.*)::text as text from ${name} t`);
   for (;;) {
-    const rows = await db.rows(`fetch ${has_large_values ? 4 : 2000} from dump`);
+    const rows = await db.rows(`fetch ${size} from dump`);
     if (rows.length === 0) break;
     yield { rows: rows.map(({ text }) => text) };
   }

@@ -4,6 +4,7 @@ import net from "node:net";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { createDatabase, onlyOnPostgres } from "../testing/databases.js";
+import { signInAs } from "../testing/office.js";
 import { runCommand, spawnServer } from "../testing/processes.js";
 import { startServer } from "../testing/servers.js";
 import { cardHolder, openTill } from "../testing/tills.js";
@@ -75,3 +76,20 @@ test("silent, stalled and trickling clients are cut off", { timeout: 120_000 }, 
   t.after(() => clearInterval(drip));
   for (const { ended } of clients) assert.match(await ended, /^(HTTP\/1.1 408|$)/);
 });
+
+test(
+  "an office page that works for a long time is no stalled client",
+  onlyOnPostgres,
+  async (t) => {
+    const settings = { CLIENT_TIMEOUT_SECONDS: 3, DATABASE_TIMEOUT_SECONDS: 600 };
+    const server = await startServer({ live: true, settings });
+    t.after(server.close);
+    const office = await signInAs(server, "admin");
+    const lock = await lockTable(server.database, "audit_log");
+    const page = office.get("/office/audit");
+    await lock.untilSomeoneWaits();
+    await sleep(4000);
+    await lock.release();
+    assert.equal((await page).status, 200);
+  },
+);
