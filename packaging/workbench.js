@@ -3,7 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
-import { EXPO_SETTINGS, root } from "../scripts/set-up.js";
+import { EXPO, EXPO_SETTINGS, root } from "../scripts/set-up.js";
 
 /** An empty folder outside the checkout, removed when the test file ends. */
 export function scratchFolder() {
@@ -37,7 +37,7 @@ export const RELEASE = { API_URL: "https://members.example.com", APP_ID: "jp.exa
 
 /** Runs Expo's command on the app in `checkout`. */
 export const expo = (args, env, checkout = root) =>
-  execute("npx", ["expo", ...args], {
+  execute(process.execPath, [EXPO, ...args], {
     cwd: path.join(checkout, "app"),
     env: { ...EXPO_SETTINGS, EXPO_NO_DOTENV: "1", ...env },
   });

@@ -8,6 +8,8 @@ import { fileURLToPath } from "node:url";
 
 export const root = fileURLToPath(new URL("..", import.meta.url));
 
+// Not through npx, which would follow the flags of an outer `npm install --global` or `npm exec`.
+export const EXPO = path.join(root, "node_modules/expo/bin/cli");
 export const EXPO_SETTINGS = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 
 /** Runs a program in view and says whether it succeeded. */
@@ -70,7 +72,7 @@ export function ensurePreview() {
   const [stamp, digest] = ["preview/.built", hash.digest("hex")];
   if (textOf(stamp) === digest) return;
   console.error("Building the browser preview of the app.");
-  run("npx", ["expo", "export", "--platform", "web", "--output-dir", "../preview"], {
+  run(process.execPath, [EXPO, "export", "--platform", "web", "--output-dir", "../preview"], {
     cwd: "app",
     env: { PREVIEW: "1" },
   });

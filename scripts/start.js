@@ -4,7 +4,7 @@ import { ensureDependencies, ensurePreview, root } from "./set-up.js";
 // npm passes a signal only to the shell between it and us, and Debian's dies without passing it on.
 const shell = process.ppid;
 const watch = setInterval(() => {
-  if (process.ppid === shell) return;
+  if (process.ppid === shell || !process.env.npm_command) return;
   clearInterval(watch);
   process.kill(process.pid, "SIGTERM");
 }, 50).unref();

@@ -1,4 +1,4 @@
-// `npm test` runs every suite; `npm test -- app browser` runs the named ones.
+// `npm test` runs the everyday suites; `npm test -- app release install` runs the named ones.
 import fs from "node:fs";
 import path from "node:path";
 import { findBrowser } from "../e2e/support/find-browser.js";
@@ -29,7 +29,13 @@ if (!postgresUrl && process.env.REQUIRE_POSTGRES) {
 }
 const onPostgres = { TEST_DATABASE_URL: postgresUrl ?? "" };
 
-const suites = {
+function ensureBrowser() {
+  if (findBrowser()) return;
+  console.log("Found no Chromium or Chrome, so installing Playwright's.");
+  run("npx", ["playwright-core", "install", "--no-shell", "chromium"]);
+}
+
+const everyday = {
   embedded: () => nodeTests("server", { TEST_DATABASE_URL: "" }),
   postgres() {
     if (postgresUrl) return nodeTests("server", onPostgres);
@@ -39,15 +45,22 @@ const suites = {
   app: () => succeeds("npx", ["jest"], { cwd: "app", env: onPostgres }),
   browser() {
     ensurePreview();
-    if (!findBrowser()) {
-      console.log("Found no Chromium or Chrome, so installing Playwright's.");
-      run("npx", ["playwright-core", "install", "--no-shell", "chromium"]);
-    }
+    ensureBrowser();
     return nodeTests("e2e", onPostgres);
   },
 };
 
-const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(suites);
+// The other two take minutes, and `install` needs the registry.
+const suites = {
+  ...everyday,
+  release: () => nodeTests("packaging/release"),
+  install() {
+    ensureBrowser();
+    return nodeTests("packaging/install");
+  },
+};
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(everyday);
 const unknown = wanted.find((name) => !(name in suites));
 if (unknown) {
   console.error(`There is no suite "${unknown}". Choose from: ${Object.keys(suites).join(", ")}.`);

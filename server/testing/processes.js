@@ -5,8 +5,9 @@ import { createClient } from "./client.js";
 
 const CLI = fileURLToPath(new URL("../cli.js", import.meta.url));
 
-function launch(args, { env, cwd } = {}) {
-  const child = spawn(process.execPath, [CLI, ...args], {
+/** `program` is what stands before the arguments; by default this checkout's `retail-loyalty`. */
+function launch(args, { env, cwd, program = [process.execPath, CLI] } = {}) {
+  const child = spawn(program[0], [...program.slice(1), ...args], {
     cwd,
     env: { ...process.env, DATABASE_URL: "", ...env },
   });
