@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   pills: { flexDirection: "row", flexWrap: "wrap", gap: space.small },
   pill: {
     justifyContent: "center",
-    paddingHorizontal: 16,
+    paddingHorizontal: 13,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import {
   createNavigationContainerRef,
   DefaultTheme,
@@ -22,7 +23,7 @@ const tabs = { name: "Tabs", load: () => Tabs };
 
 export const navigationRef = createNavigationContainerRef();
 
-export default function AppNavigator() {
+function AppNavigator() {
   const { account, ended } = useSession();
   const [isBrowsing] = usePreference("isBrowsing");
   const [linking] = useState(() => createLinking(Boolean(account)));
@@ -51,3 +52,5 @@ export default function AppNavigator() {
     </NavigationContainer>
   );
 }
+
+export default memo(AppNavigator);

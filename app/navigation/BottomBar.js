@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/Icon";
@@ -14,7 +15,7 @@ const SLOTS = [
   { name: "News", label: words.news, icon: "newspaper" },
 ];
 
-export default function BottomBar({ current, onOpen }) {
+function BottomBar({ current, onOpen }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottom, space.small) }]}>
@@ -46,6 +47,8 @@ export default function BottomBar({ current, onOpen }) {
     </View>
   );
 }
+
+export default memo(BottomBar);
 
 const styles = StyleSheet.create({
   bar: {

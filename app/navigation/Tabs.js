@@ -1,4 +1,9 @@
-import { createNavigatorFactory, TabRouter, useNavigationBuilder } from "@react-navigation/native";
+import {
+  createNavigatorFactory,
+  TabRouter,
+  useIsFocused,
+  useNavigationBuilder,
+} from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import PushNotice from "../screens/flyers/PushNotice";
@@ -8,12 +13,18 @@ import { screensOf } from "./screensOf";
 
 const Tab = createNavigatorFactory(TabNavigator)();
 
+const tabs = (
+  <Tab.Navigator initialRouteName="Home" backBehavior="initialRoute">
+    {screensOf(Tab.Screen, tabRoutes)}
+  </Tab.Navigator>
+);
+
 export default function Tabs() {
-  return (
-    <Tab.Navigator initialRouteName="Home" backBehavior="initialRoute">
-      {screensOf(Tab.Screen, tabRoutes)}
-    </Tab.Navigator>
-  );
+  // Under a deep link to the member card, Home would only delay the barcode.
+  const isFocused = useIsFocused();
+  const [wasShown, setShown] = useState(isFocused);
+  if (isFocused && !wasShown) setShown(true);
+  return wasShown ? tabs : null;
 }
 
 /** Mounts a tab when it is first opened, and keeps it afterwards. */

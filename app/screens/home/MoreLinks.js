@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import Row from "../../components/Row";
 import RowGroup from "../../components/RowGroup";
 import words from "../../strings/common";
@@ -9,7 +10,7 @@ const LINKS = [
   { opens: "Health", title: words.health, icon: "pulse-outline", tint: "pink" },
 ];
 
-export default function MoreLinks() {
+function MoreLinks() {
   const navigation = useNavigation();
   return (
     <RowGroup>
@@ -19,3 +20,5 @@ export default function MoreLinks() {
     </RowGroup>
   );
 }
+
+export default memo(MoreLinks);

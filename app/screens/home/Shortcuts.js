@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import IconTile from "../../components/IconTile";
 import Touch from "../../components/Touch";
@@ -18,7 +19,7 @@ const SHORTCUTS = [
   { label: words.appPoints, icon: "star-outline", tint: "amber", opens: ["AppPoints"] },
 ];
 
-export default function Shortcuts() {
+function Shortcuts() {
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < 360;
   return (
@@ -39,6 +40,8 @@ export default function Shortcuts() {
     </View>
   );
 }
+
+export default memo(Shortcuts);
 
 const styles = StyleSheet.create({
   strip: {

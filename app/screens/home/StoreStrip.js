@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import Card from "../../components/Card";
 import Icon from "../../components/Icon";
@@ -14,7 +15,7 @@ import { dateRange } from "../../utils/japanTime";
 import Section from "./Section";
 
 /** Each saved store with its latest flyer and notice, or an invitation to save one. */
-export default function StoreStrip({ myStores }) {
+function StoreStrip({ myStores }) {
   const navigation = useNavigation();
   return (
     <Section title={common.myStores} opens="MyStores">
@@ -43,6 +44,8 @@ export default function StoreStrip({ myStores }) {
     </Section>
   );
 }
+
+export default memo(StoreStrip);
 
 function SavedStore({ store, flyer, notice, isAlone }) {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Row from "../../components/Row";
 import Thumbnail from "../../components/Thumbnail";
@@ -9,7 +10,7 @@ import { colors } from "../../theme";
 import { shortDate } from "../../utils/japanTime";
 
 /** A notice in a `RowGroup`, which opens it. Members see whether it is unread and what it earns. */
-export default function NoticeRow({ notice }) {
+function NoticeRow({ notice }) {
   const navigation = useNavigation();
   const isUnread = useSession().account && !notice.read;
   const caption = [
@@ -31,6 +32,8 @@ export default function NoticeRow({ notice }) {
     />
   );
 }
+
+export default memo(NoticeRow);
 
 const styles = StyleSheet.create({
   dot: { width: 10, height: 10, margin: 4, borderRadius: 5, backgroundColor: colors.primary },

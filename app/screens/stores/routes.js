@@ -1,3 +1,4 @@
+import { deferred } from "../../navigation/deferred";
 import words from "../../strings/common";
 
 export default [
@@ -8,6 +9,6 @@ export default [
     path: "my-stores",
     needs: "card",
     title: words.myStores,
-    load: () => require("./MyStoresScreen").default,
+    load: deferred("MyStoresScreen"),
   },
 ];
