@@ -100,7 +100,7 @@ export function formPage(form) {
       }
       if (outcome.show) return show(reply, { title, ...outcome.show });
       const next = outcome.redirect ?? request.routeOptions.config.section.href;
-      const mark = changesNothing ? "" : `${next.includes("?") ? "&" : "?"}saved`;
+      const mark = changesNothing ? "" : `${next.includes("?") ? "&" : "?"}saved=1`;
       return reply.redirect(next + mark, 303);
     },
   };
