@@ -33,7 +33,7 @@ export async function purgePushes({ db, clock }) {
   do {
     deleted = await db.run(
       `delete from pushes where id = any (array(
-         select id from pushes where created_at < $1 limit ${PURGE_BATCH}))`,
+         select id from pushes where created_at < $1 order by created_at limit ${PURGE_BATCH}))`,
       [clock.after(-KEPT_FOR)],
     );
   } while (deleted === PURGE_BATCH);
