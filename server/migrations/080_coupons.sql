@@ -16,6 +16,7 @@ create table coupons (
   check (valid_from < valid_to)
 );
 create index on coupons (valid_to, id);
+create index on coupons (created_at desc, id);
 
 create table member_coupons (
   user_id uuid not null references users on delete cascade,

@@ -14,6 +14,7 @@ create table notices (
 );
 create index on notices (published_at, id) where store_id is null and not withdrawn;
 create index on notices (store_id, published_at, id) where store_id is not null;
+create index on notices (published_at desc, id);
 create index on notices (picture_id) where picture_id is not null;
 
 create table notice_reads (

@@ -33,7 +33,7 @@ const single = (value) => (typeof value === "string" ? value : "");
 
 /**
  * A table with paging and, unless `search` is false, a search box. `rows({pattern, limit, offset})`
- * runs the query. `pattern` is made for `normalize(column, nfkc) ilike $1`, and matches everything
+ * runs the query. `pattern` is made for `fitsPattern` in platform/paging.js, and matches everything
  * when nothing was typed.
  */
 export async function pagedTable(request, { columns, rows, empty, search = true }) {

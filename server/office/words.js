@@ -1,4 +1,4 @@
-import { inJapan } from "../platform/clock.js";
+import { japanMinute } from "../platform/clock.js";
 
 /** A text in both languages. */
 export const say = (en, ja) => ({ en, ja });
@@ -10,7 +10,7 @@ export const yen = (amount) => `${amount < 0 ? "-" : ""}¥${grouped(Math.abs(amo
 /** How a text, number, flag or instant reads on a page. Times are Japan's. */
 export function wordIn(language, value) {
   if (value == null) return "";
-  if (value instanceof Date) return inJapan(value).toFormat("yyyy-MM-dd HH:mm");
+  if (value instanceof Date) return japanMinute(value);
   if (typeof value === "number") return grouped(value);
   if (typeof value === "boolean")
     return (value ? say("Yes", "はい") : say("No", "いいえ"))[language];

@@ -20,9 +20,12 @@ export function createClock() {
 
 export const inJapan = (instant) => DateTime.fromJSDate(instant, { zone: JAPAN });
 
-/** The `YYYY-MM-DD` that an instant falls on in Japan, which has no summer time. */
-export const japanDate = (instant) =>
-  new Date(instant.getTime() + 9 * HOUR).toISOString().slice(0, 10);
+/** An instant as `YYYY-MM-DD HH:mm` in Japan, which has no summer time. */
+export const japanMinute = (instant) =>
+  new Date(instant.getTime() + 9 * HOUR).toISOString().slice(0, 16).replace("T", " ");
+
+/** The `YYYY-MM-DD` that an instant falls on in Japan. */
+export const japanDate = (instant) => japanMinute(instant).slice(0, 10);
 
 /** The instants `[start, end)` of a Japanese "day" or "month" written in ISO form. */
 export function japanSpan(iso, unit) {

@@ -34,3 +34,10 @@ export function readCursor(cursor, kinds) {
   }
   throw refuse.invalid_request({ cause: "cursor is not one that this list gave", field: "cursor" });
 }
+
+/**
+ * SQL for whether the text columns, read as one, fit the LIKE pattern in $1. Normalising is slow,
+ * so a list that nobody is searching skips it, and can then be read in the order of an index.
+ */
+export const fitsPattern = (columns) =>
+  `($1 = '%%' or normalize(concat_ws(' ', ${columns}), nfkc) ilike $1)`;

@@ -7,6 +7,7 @@ import {
   stateOf,
   TITLE,
 } from "../../office/index.js";
+import { fitsPattern } from "../../platform/paging.js";
 import { createCoupon, findCoupon, updateCoupon, withdrawCoupon } from "./publishing.js";
 import { couponInputSchema } from "./schemas.js";
 
@@ -72,7 +73,7 @@ export default contentSection({
   rows: ({ db }, { pattern, limit, offset }) =>
     db.rows(
       `select * from coupons
-        where normalize(concat_ws(' ', title, discount_text, promotion_code), nfkc) ilike $1
+        where ${fitsPattern("title, discount_text, promotion_code")}
         order by created_at desc, id limit $2 offset $3`,
       [pattern, limit, offset],
     ),

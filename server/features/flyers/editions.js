@@ -95,6 +95,13 @@ export const getFlyerEdition = async ({ db, clock }, id) =>
     ),
   );
 
+export const hasPage = ({ db }, id, pictureId) =>
+  db.one(
+    `select from flyer_editions e join flyer_pages p using (file_id)
+      where e.id = $1 and p.picture_id = $2`,
+    [id, pictureId],
+  );
+
 /** Editions for staff whose title fits a LIKE pattern, newest first. */
 export const listFlyerEditions = ({ db, clock }, { pattern = "%", limit, offset } = {}) =>
   db.rows(

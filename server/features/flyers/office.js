@@ -16,6 +16,7 @@ import { PDF_TYPE, PICTURE_TYPES } from "../../platform/uploads.js";
 import {
   createFlyerEdition,
   getFlyerEdition,
+  hasPage,
   listFlyerEditions,
   updateFlyerEdition,
   withdrawFlyerEdition,
@@ -76,8 +77,8 @@ const blameTheDate = blame("published_on", { insteadOf: "published_at" });
 /** Staff can look at a flyer's pages before shoppers can. */
 const flyerPage = {
   async GET(ctx, { params }, reply) {
-    const { page_ids } = await getFlyerEdition(ctx, params.id);
-    return sendFile(reply, found(page_ids.find((id) => id === params.page)), "private, no-cache");
+    found(await hasPage(ctx, params.id, params.page));
+    return sendFile(reply, params.page, "private, no-cache");
   },
 };
 

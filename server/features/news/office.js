@@ -10,6 +10,7 @@ import {
   TITLE,
 } from "../../office/index.js";
 import { savePicture } from "../../platform/files.js";
+import { fitsPattern } from "../../platform/paging.js";
 import { PICTURE_TYPES } from "../../platform/uploads.js";
 import { createNotice, getNoticeRecord, updateNotice, withdrawNotice } from "./publishing.js";
 import { noticeInputSchema } from "./schemas.js";
@@ -76,7 +77,7 @@ export default contentSection({
     db.rows(
       `select n.id, title, published_at as "from", point_award, n.withdrawn, s.name as store_name
          from notices n left join stores s on s.id = n.store_id
-        where normalize(concat_ws(' ', title, s.name), nfkc) ilike $1
+        where ${fitsPattern("title, s.name")}
         order by published_at desc, n.id limit $2 offset $3`,
       [pattern, limit, offset],
     ),

@@ -10,6 +10,7 @@ import {
   stateOf,
   wrong,
 } from "../../office/index.js";
+import { fitsPattern } from "../../platform/paging.js";
 import { allBrands, saveBrand } from "./brands.js";
 import { brandInputSchema, storeIdSchema, storeInputSchema } from "./schemas.js";
 import { findStore, saveStores, withdrawStore } from "./stores.js";
@@ -51,7 +52,7 @@ const brands = contentSection({
   rows: ({ db }, { pattern, limit, offset }) =>
     db.rows(
       `select b.*, (select count(*) from stores where brand_id = b.id and not withdrawn) as stores
-         from brands b where normalize(name || ' ' || id, nfkc) ilike $1
+         from brands b where ${fitsPattern("name, id")}
         order by position limit $2 offset $3`,
       [pattern, limit, offset],
     ),
@@ -89,7 +90,7 @@ const stores = contentSection({
   rows: ({ db }, { pattern, limit, offset }) =>
     db.rows(
       `select s.*, b.name as brand_name from stores s join brands b on b.id = s.brand_id
-        where normalize(concat_ws(' ', b.name, s.name, s.city, s.address, s.id), nfkc) ilike $1
+        where ${fitsPattern("b.name, s.name, s.city, s.address, s.id")}
         order by b.position, s.prefecture_code, s.name, s.id limit $2 offset $3`,
       [pattern, limit, offset],
     ),

@@ -13,6 +13,7 @@ import {
   table,
   TITLE,
 } from "../../office/index.js";
+import { fitsPattern } from "../../platform/paging.js";
 import { createSurvey, getSurveyRecord, updateSurvey, withdrawSurvey } from "./publishing.js";
 import { questionEditor } from "./question-editor.js";
 import { answerRows, countAnswers } from "./results.js";
@@ -82,7 +83,7 @@ export default contentSection({
     db.rows(
       `select id, title, closes_at as "to", withdrawn,
               (select count(*) from survey_answers where survey_id = s.id) as answers
-         from surveys s where normalize(title, nfkc) ilike $1
+         from surveys s where ${fitsPattern("title")}
         order by created_at desc, id limit $2 offset $3`,
       [pattern, limit, offset],
     ),

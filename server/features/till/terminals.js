@@ -1,6 +1,7 @@
 import { violates } from "../../platform/database.js";
 import { refuse } from "../../platform/errors.js";
 import { hashToken, randomToken } from "../../platform/keys.js";
+import { fitsPattern } from "../../platform/paging.js";
 import { bearerOf } from "../../platform/requests.js";
 import { refuseTill } from "./refusals.js";
 
@@ -33,7 +34,7 @@ export const findTerminal = ({ db }, id) => db.one(`${DESCRIBED} where t.id = $1
 
 export const searchTerminals = ({ db }, { pattern, limit, offset }) =>
   db.rows(
-    `${DESCRIBED} where normalize(concat_ws(' ', t.store_id, s.name, t.label), nfkc) ilike $1
+    `${DESCRIBED} where ${fitsPattern("t.store_id, s.name, t.label")}
       order by t.id desc limit $2 offset $3`,
     [pattern, limit, offset],
   );

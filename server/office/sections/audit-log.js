@@ -1,3 +1,4 @@
+import { fitsPattern } from "../../platform/paging.js";
 import { page, pagedTable, say } from "../index.js";
 
 const columns = [
@@ -11,7 +12,7 @@ const columns = [
 const entries = ({ db }, { pattern, limit, offset }) =>
   db.rows(
     `select a.*, s.email from audit_log a left join staff s on s.id = a.staff_id
-      where normalize(concat_ws(' ', s.email, action_en, action_ja, target, detail), nfkc) ilike $1
+      where ${fitsPattern("s.email, action_en, action_ja, target, detail")}
       order by a.id desc limit $2 offset $3`,
     [pattern, limit, offset],
   );
