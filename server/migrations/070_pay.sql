@@ -99,15 +99,16 @@ begin
   end if;
 end $$;
 
--- A payment uses a locked code up; a decline leaves it live.
+-- A payment uses a locked code up; a decline leaves it live. Gives the entry back.
 create function note_code_charge(p_code_id uuid, p_entry ledger_entries)
-returns void language plpgsql as $$
+returns ledger_entries language plpgsql as $$
 begin
   if p_entry.declined then
     update pay_codes set decline_ids = decline_ids || p_entry.id where id = p_code_id;
     update live_pay_codes set declines = declines + 1 where card_id = p_entry.card_id;
   else
+    with used as (delete from live_pay_codes where card_id = p_entry.card_id)
     update pay_codes set payment_id = p_entry.id where id = p_code_id;
-    delete from live_pay_codes where card_id = p_entry.card_id;
   end if;
+  return p_entry;
 end $$;

@@ -2,6 +2,7 @@ import JsBarcode from "jsbarcode";
 import QRCode from "qrcode";
 import { integer, object, oneOf, string } from "./schemas.js";
 
+const ZERO = "0".charCodeAt(0);
 const FORMATS = { code128: "CODE128", codabar: "codabar", itf: "ITF" };
 
 /** A barcode as the app draws it: 1 for a dark module and 0 for a light one, no quiet zones. */
@@ -22,7 +23,10 @@ export function encodeQr(digits) {
   const { modules } = QRCode.create([{ data: digits, mode: "numeric" }], {
     errorCorrectionLevel: "Q",
   });
-  return { size: modules.size, modules: modules.data.join("") };
+  return {
+    size: modules.size,
+    modules: Buffer.from(modules.data.map((bit) => bit + ZERO)).toString(),
+  };
 }
 
 export const qrSchema = object({ size: integer, modules: string });

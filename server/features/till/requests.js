@@ -6,7 +6,10 @@ import { firstReply, replyTo } from "./answers.js";
 import { refuseTill } from "./refusals.js";
 
 const lockRequest = ({ db }, terminal, requestId) =>
-  db.one("select * from lock_request($1, $2)", [terminal.id, requestId]);
+  db.one("select * from lock_request($1, $2) where request_id is not null", [
+    terminal.id,
+    requestId,
+  ]);
 
 async function attempt(ctx, work) {
   await ctx.db.run("savepoint work");
