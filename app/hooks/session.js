@@ -55,7 +55,8 @@ export async function restoreSession() {
     savedMemberCard.read(),
     restorePreferences(),
   ]);
-  if (!account?.token || account.id !== owner) {
+  // A marker that is damaged, not missing, was still written by this install.
+  if (!account?.token || (owner !== undefined && account.id !== owner)) {
     // A keychain that is merely unreadable just now may still hold a good session.
     const isLeftOver = account === null ? owner !== null : owner === null;
     if (isLeftOver) wipeSavedAccount();

@@ -61,6 +61,15 @@ describe("always there", () => {
     );
   });
 
+  test("damage to everything in ordinary storage loses neither the session nor the card", async () => {
+    await withSavedCard();
+    quit();
+    for (const key of await AsyncStorage.getAllKeys()) await AsyncStorage.setItem(key, "{");
+    await launch("card/member");
+    await barcode();
+    await screen.findByText("¥12,480");
+  });
+
   test("a reinstall does not inherit the keychain's session", async () => {
     await withSavedCard();
     quit();
