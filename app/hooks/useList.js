@@ -38,7 +38,8 @@ export function useList(read) {
     // A hidden list reports that its end is in view.
     if (!isOnScreen) return;
     if (later.error) setState({ ...later, error: null, retries: (later.retries ?? 0) + 1 });
-    else if (pages?.at(-1).next_cursor) setState({ ...later, wanted: pages.length });
+    else if (pages?.at(-1).next_cursor && later.wanted < pages.length)
+      setState({ ...later, wanted: pages.length });
   }
 
   // Until the later pages catch up, a row that the refresh pushed along can be on two of them.
