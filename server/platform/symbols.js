@@ -1,4 +1,5 @@
-import JsBarcode from "jsbarcode";
+// The encoders alone: the drawing API around them costs more than they do.
+import jsbarcode from "jsbarcode/bin/barcodes/index.js";
 import QRCode from "qrcode";
 import { integer, object, oneOf, string } from "./schemas.js";
 
@@ -7,9 +8,8 @@ const FORMATS = { code128: "CODE128", codabar: "codabar", itf: "ITF" };
 
 /** A barcode as the app draws it: 1 for a dark module and 0 for a light one, no quiet zones. */
 export function encodeBarcode(symbology, text) {
-  const target = {};
-  JsBarcode(target, text, { format: FORMATS[symbology] });
-  return { symbology, text, modules: target.encodings.map(({ data }) => data).join("") };
+  const Encoder = jsbarcode.default[FORMATS[symbology]];
+  return { symbology, text, modules: new Encoder(text, {}).encode().data };
 }
 
 export const barcodeSchema = object({
