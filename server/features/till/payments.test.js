@@ -6,7 +6,7 @@ import { assertLedgerSound, cardHolder, openTill, tillWith } from "../../testing
 import { findCard, setFrozen } from "../ledger/index.js";
 import { revokeTerminal } from "./index.js";
 
-const { api, ctx, logs, close } = await startServer();
+const { api, app, ctx, logs, close } = await startServer();
 after(() => assertLedgerSound(ctx).finally(close));
 const till = await openTill(api, { store_id: "supermarket-shibuya" });
 const gateway = await openTill(api, { scheme: true });
@@ -154,6 +154,8 @@ test("a key is kept hashed, and a revoked or foreign one opens nothing", async (
 test("a payment, its replay and a new code are one round trip each", async (t) => {
   const member = await shopper();
   await member.api.get("/v1/me");
+  // The purge jobs name the same tables.
+  await app.scheduler.stop();
   const trips = [];
   for (const method of ["one", "rows", "run", "transaction"]) {
     const real = ctx.db[method];
