@@ -17,6 +17,8 @@ export const secret = (label, value) => shared("secret", { label, value });
 
 export const pictures = (urls) => shared("pictures", { urls });
 
+export const progressBar = (label, done, total) => shared("progress", { label, done, total });
+
 /** Each entry is `[label, value]`; a falsy one is left out. */
 export const facts = (...entries) => shared("facts", { entries: entries.filter(Boolean) });
 

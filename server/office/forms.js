@@ -42,9 +42,11 @@ export function filter(request, fields, button = say("Show", "表示")) {
  *   `redirect` (by default to the section) or `show`, a page that is drawn once.
  * - `button`, and `cancel(record)`, an address; `changesNothing` for a search or a preview, which
  *   gets no transaction and no audit row.
+ * - `confirmation`: what the next page says: "saved", "done" (the default with a `button`) or null.
  */
 export function formPage(form) {
   const { title, schema, changesNothing, button = say("Save", "保存") } = form;
+  const { confirmation = form.button ? "done" : "saved" } = form;
 
   async function open(ctx, request, reply) {
     const record = form.load && found(await form.load(ctx, request));
@@ -100,8 +102,10 @@ export function formPage(form) {
       }
       if (outcome.show) return show(reply, { title, ...outcome.show });
       const next = outcome.redirect ?? request.routeOptions.config.section.href;
-      const mark = changesNothing ? "" : `${next.includes("?") ? "&" : "?"}saved=1`;
-      return reply.redirect(next + mark, 303);
+      return reply.redirect(
+        changesNothing || !confirmation ? next : `${next}?${confirmation}=1`,
+        303,
+      );
     },
   };
 }

@@ -27,6 +27,7 @@ export {
   note,
   pagedTable,
   pictures,
+  progressBar,
   secret,
   table,
 } from "./blocks.js";
@@ -34,7 +35,7 @@ export { contentSection, describeChanges, STATE, stateOf, TITLE } from "./conten
 export { csvPage } from "./csv.js";
 export { asList, asText, blame, field, kindOfField, wrong } from "./fields.js";
 export { filter, formPage } from "./forms.js";
-export { page } from "./page.js";
+export { page, show } from "./page.js";
 export { breachOf } from "./reading.js";
 export { brandOptions, PREFECTURE_OPTIONS, storePicker } from "./store-picker.js";
-export { say, yen } from "./words.js";
+export { grouped, say, yen } from "./words.js";

@@ -1,7 +1,7 @@
 /** The address of the request's page with some query values changed; `undefined` removes one. */
 export function linkWith(request, changes) {
   const { pathname, searchParams } = new URL(request.url, "http://office");
-  const all = { saved: undefined, language: undefined, ...changes };
+  const all = { saved: undefined, done: undefined, language: undefined, ...changes };
   for (const [name, value] of Object.entries(all)) {
     if (value === undefined) searchParams.delete(name);
     else searchParams.set(name, value);

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import sharp from "sharp";
 import { listTables } from "../backup/tables.js";
-import { stageImport } from "../features/imports/staging.js";
+import { stageImport } from "../features/imports/checking.js";
 import { sendDueBroadcasts } from "../features/push/index.js";
 import { updateTotals } from "../features/settlement/totals.js";
 import { DAY } from "../platform/clock.js";

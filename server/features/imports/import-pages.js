@@ -1,20 +1,20 @@
 import {
   blame,
-  facts,
   field,
   formPage,
   heading,
-  links,
   note,
-  page,
   pagedTable,
   say,
+  show,
   table,
   wrong,
 } from "../../office/index.js";
 import { found } from "../../platform/errors.js";
+import { stageImport } from "./checking.js";
 import { describeProblem } from "./problems.js";
-import { confirmImport, findImport, stageImport } from "./staging.js";
+import { progressOf, stoppedNote, summaryOf } from "./progress.js";
+import { confirmImport, findImport } from "./staging.js";
 
 const FILE = field.file(say("File", "ファイル"), {
   megabytes: 50,
@@ -29,14 +29,6 @@ const SKIP = field.checkbox(
   say("Skip the bad rows and import the rest", "エラーの行を除いて取り込む"),
 );
 
-const summaryOf = ({ file_name, count, known, bad }) =>
-  facts(
-    [say("File", "ファイル"), file_name],
-    [say("New", "新規"), count - known],
-    [say("Already known, to be updated", "登録済み（更新）"), known],
-    [say("Bad rows", "エラーの行"), bad],
-  );
-
 const PROBLEM_COLUMNS = [
   { label: say("Row", "行"), value: ({ row }) => String(row), numeric: true },
   {
@@ -45,20 +37,17 @@ const PROBLEM_COLUMNS = [
   },
 ];
 
-function progressOf({ state, written, count }) {
-  const [done, all] = [written, count].map((number) => number.toLocaleString("en"));
-  if (written === count)
-    return note(say(`Imported all ${all} rows.`, `${all}行すべてを取り込みました。`), "good");
-  if (state === "confirmed")
-    return note(say(`Importing: ${done} of ${all} rows.`, `取り込み中: ${done} / ${all}行`));
-  return note(
-    say(
-      `Stopped after ${done} of ${all} rows. Confirm the preview to carry on.`,
-      `${done} / ${all}行で止まっています。プレビューを確定すると再開します。`,
-    ),
-    "bad",
-  );
-}
+const badRows = async (request, { bad, problems }) =>
+  bad === 0
+    ? []
+    : [
+        heading(say("Bad rows", "エラーの行")),
+        await pagedTable(request, {
+          columns: PROBLEM_COLUMNS,
+          rows: ({ offset, limit }) => problems.slice(offset, offset + limit),
+          search: false,
+        }),
+      ];
 
 /** An office section that takes a file through upload, preview and progress. */
 export function importSection({ kind, about, fillIns, sampleColumns, ...section }) {
@@ -82,19 +71,14 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
   const preview = formPage({
     title: section.title,
     load: async (ctx, request) => ({ ...(await load(ctx, request)), request }),
-    above: (ctx, staged) => [summaryOf(staged)],
-    fields: (ctx, { bad }) => (bad > 0 ? { skip: SKIP } : {}),
-    below: async (ctx, { bad, problems, sample, request }) => [
-      bad > 0 && heading(say("Bad rows", "エラーの行")),
-      bad > 0 &&
-        (await pagedTable(request, {
-          columns: PROBLEM_COLUMNS,
-          rows: ({ offset, limit }) => problems.slice(offset, offset + limit),
-          search: false,
-        })),
-      heading(say("The first good rows", "取り込む内容（先頭の行）")),
-      table(sampleColumns, sample),
+    above: (ctx, staged) => [staged.state === "failed" && stoppedNote(staged), summaryOf(staged)],
+    fields: (ctx, { bad, count }) => (bad > 0 && count > 0 ? { skip: SKIP } : {}),
+    below: async (ctx, staged) => [
+      ...(await badRows(staged.request, staged)),
+      staged.count > 0 && heading(say("The first good rows", "取り込む内容（先頭の行）")),
+      staged.count > 0 && table(sampleColumns, staged.sample),
     ],
+    confirmation: null,
     button: say("Import", "取り込む"),
     cancel: () => href,
     async submit(ctx, { skip }, { record: { id, file_name, count, known, bad } }) {
@@ -111,22 +95,20 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
       }
       await confirmImport(ctx, id);
       const detail = `${count - known} new, ${known} updated, ${bad} skipped`;
-      return { target: file_name, detail, redirect: `${href}/${id}/progress` };
+      return { target: file_name, detail, redirect: `${href}/${id}` };
     },
   });
 
-  const progress = page(async (ctx, request) => {
+  /** One address shows an import at every stage, and only a preview can be confirmed. */
+  const unlessUnderWay = (handle) => async (ctx, request, reply) => {
     const staged = await load(ctx, request);
-    const isRunning = staged.state === "confirmed" && staged.written < staged.count;
-    const next =
-      staged.state === "confirmed"
-        ? { label: say("Import another file", "別のファイルを取り込む"), href }
-        : { label: say("Preview", "プレビュー"), href: `${href}/${staged.id}` };
-    return {
-      blocks: [progressOf(staged), summaryOf(staged), links(next)],
-      refreshSeconds: isRunning && 1,
-    };
-  });
+    const progress = progressOf(ctx, staged, href);
+    if (!progress) return handle(ctx, request, reply);
+    if (request.method === "POST") return reply.redirect(`${href}/${staged.id}`, 303);
+    const blocks = [...progress.blocks, ...(await badRows(request, staged))];
+    return show(reply, { ...progress, blocks });
+  };
+  const stages = { GET: unlessUnderWay(preview.GET), POST: unlessUnderWay(preview.POST) };
 
-  return { ...section, path, pages: { "/": upload, "/:id": preview, "/:id/progress": progress } };
+  return { ...section, path, pages: { "/": upload, "/:id": stages } };
 }

@@ -20,6 +20,7 @@ const inBatches = (records) =>
 async function readRecords(bytes, kind, onProgress) {
   const good = new Map();
   const problems = [];
+  let rowCount = 0;
   for await (const { rows, done, total } of readSpreadsheet(bytes, kind)) {
     for (const { number, cells, isShifted } of rows.filter((row) => !kind.isUnused(row.cells))) {
       try {
@@ -36,9 +37,10 @@ async function readRecords(bytes, kind, onProgress) {
         problems.push({ row: number, ...problem });
       }
     }
-    onProgress(done, total);
+    await onProgress(done, total);
+    rowCount = total;
   }
-  return { entries: [...good.values()], problems };
+  return { entries: [...good.values()], problems, rowCount };
 }
 
 /**
@@ -48,7 +50,7 @@ async function readRecords(bytes, kind, onProgress) {
  */
 export async function checkFile(ctx, kindName, bytes, { onProgress = () => {}, ...fillIns } = {}) {
   const kind = await KINDS[kindName].rowsOf(ctx, fillIns);
-  const { entries, problems } = await readRecords(bytes, kind, onProgress);
+  const { entries, problems, rowCount } = await readRecords(bytes, kind, onProgress);
   const shared = kind.problemOfAll?.(entries.map(({ record }) => record));
   const records = [];
   for (const { number, record, rival } of entries) {
@@ -59,7 +61,10 @@ export async function checkFile(ctx, kindName, bytes, { onProgress = () => {}, .
 
   const batches = inBatches(records);
   let known = 0;
-  for (const batch of batches) known += await kind.countKnown(batch);
+  for (const batch of batches) {
+    known += await kind.countKnown(batch);
+    await onProgress(rowCount, rowCount);
+  }
   problems.sort((one, other) => one.row - other.row);
   return { batches, count: records.length, known, problems };
 }

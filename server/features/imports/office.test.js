@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { signInAs } from "../../testing/office.js";
 import { startServer } from "../../testing/servers.js";
+import { eventually } from "../../testing/waiting.js";
+import { stageImport } from "./checking.js";
 
 const server = await startServer();
 after(server.close);
@@ -27,7 +29,10 @@ test("stores: the preview changes nothing, lists bad rows as text, and asks befo
   await api.advance(2);
   assert.deepEqual((await api.get("/v1/stores?q=okapi")).body.items, []);
 
-  assert.match(await confirm(location, { skip: "on" }), /Imported all 1 rows/);
+  assert.match(
+    await confirm(location, { skip: "on" }),
+    /^ Import stores Imported 1 row\..*Bad rows Row Cause 3 /,
+  );
   assert.equal((await api.get("/v1/stores?q=okapi")).body.items[0].prefecture_code, 37);
   assert.match(
     (await admin.get("/office/audit")).text,
@@ -65,4 +70,38 @@ test("a file that is no spreadsheet is refused beside its field", async () => {
   const { wrongFields, text } = await upload("cards", "%PDF-1.7\n");
   assert.deepEqual(wrongFields, ["file"]);
   assert.match(text, /not CSV/);
+});
+
+/** Stages 6,000 cards on a database whose writes wait at a gate once the upload has been answered. */
+async function stageLongFile(prefix) {
+  const rows = Array.from({ length: 6000 }, (_, n) => `${prefix}${1e13 + n},4821,CODE-${n},1,1`);
+  const bytes = Buffer.from(["card_number,pin,stripe_code,balance_yen,points", ...rows].join("\n"));
+  let gate = null;
+  const db = { ...ctx.db, run: async (...query) => (await gate, ctx.db.run(...query)) };
+  const id = await stageImport({ ...ctx, db }, "cards", { name: "long.csv", bytes });
+  const check = { path: `/office/import-cards/${id}` };
+  gate = new Promise((resume, fail) => Object.assign(check, { resume, fail }));
+  gate.catch(() => {});
+  return check;
+}
+
+test("a long file shows how far its check is, and cannot be confirmed before the preview", async () => {
+  const { path, resume } = await stageLongFile("78");
+  const { text, headers } = await admin.get(path);
+  assert.match(text, /Checking: 1,000 of 6,000 rows/);
+  assert.equal(headers.get("refresh"), "1");
+  assert.match(await confirm(path), /Checking/);
+
+  resume();
+  await eventually(async () => /New 6,000/.test((await admin.get(path)).text));
+  await eventually(async () => /Imported all 6,000 rows/.test(await confirm(path)));
+});
+
+test("a check that is cut short says so, and asks for the file again", async () => {
+  const { path, fail } = await stageLongFile("79");
+  fail(new Error("Connection terminated"));
+  await api.advance(61);
+  const { text, headers } = await admin.get(path);
+  assert.match(text, /cut short, and nothing was imported.*Upload it again/);
+  assert.equal(headers.get("refresh"), null);
 });

@@ -1,35 +1,5 @@
 import { inTransaction } from "../../platform/database.js";
-import { checkFile, writeBatch } from "./importer.js";
-
-const SAMPLE_ROWS = 10;
-const MOST_PROBLEMS_KEPT = 10_000;
-
-/** Checks an uploaded `{name, bytes}` and keeps its good rows for `confirmImport`. Gives its id. */
-export async function stageImport(ctx, kind, { name, bytes }, fillIns) {
-  const { batches, count, known, problems } = await checkFile(ctx, kind, bytes, fillIns);
-  const { id } = await ctx.db.one(
-    `insert into imports (kind, file_name, count, known, bad, problems, sample, uploaded_at)
-     values ($1, $2, $3, $4, $5, $6, $7, $8) returning id`,
-    [
-      kind,
-      name,
-      count,
-      known,
-      problems.length,
-      JSON.stringify(problems.slice(0, MOST_PROBLEMS_KEPT)),
-      JSON.stringify(batches[0]?.slice(0, SAMPLE_ROWS) ?? []),
-      ctx.clock.now(),
-    ],
-  );
-  for (const [number, batch] of batches.entries()) {
-    await ctx.db.run("insert into import_batches values ($1, $2, $3)", [
-      id,
-      number,
-      JSON.stringify(batch),
-    ]);
-  }
-  return id;
-}
+import { writeBatch } from "./importer.js";
 
 export const findImport = ({ db }, kind, id) =>
   db.one("select * from imports where kind = $1 and id = $2", [kind, id]);

@@ -96,6 +96,7 @@
   text-decoration: none;
 }
 .card,
+.progress,
 .secret,
 article:has(> dl) {
   max-width: 46rem;

@@ -1,0 +1,77 @@
+import { facts, grouped, links, note, progressBar, say } from "../../office/index.js";
+import { isAbandoned } from "./checking.js";
+
+const FILE = say("File", "ファイル");
+
+export const summaryOf = ({ file_name, count, known, bad }) =>
+  facts(
+    [FILE, file_name],
+    [say("New", "新規"), count - known],
+    [say("Already known, to be updated", "登録済み（更新）"), known],
+    [say("Bad rows", "エラーの行"), bad],
+  );
+
+const barOf = ({ en, ja }, done, total) =>
+  progressBar(
+    say(
+      `${en}: ${grouped(done)} of ${grouped(total)} rows.`,
+      `${ja}：${grouped(done)} / ${grouped(total)}行`,
+    ),
+    done,
+    total,
+  );
+
+const ABANDONED = say(
+  "The check was cut short, and nothing was imported. Upload the file again.",
+  "確認が中断されました。何も取り込まれていません。ファイルをアップロードし直してください。",
+);
+
+function whileChecking(ctx, staged, href) {
+  const file = facts([FILE, staged.file_name]);
+  if (isAbandoned(ctx, staged)) {
+    const again = links({ label: say("Upload it again", "アップロードし直す"), href });
+    return { blocks: [note(ABANDONED, "bad"), file, again] };
+  }
+  const bar = barOf(say("Checking", "確認中"), staged.checked, staged.total);
+  const next = say(
+    "The preview opens by itself. Nothing changes until you confirm it.",
+    "確認が終わるとプレビューが開きます。確定するまで何も変更されません。",
+  );
+  return { blocks: [bar, note(next), file], refreshSeconds: 1 };
+}
+
+function whileWriting(staged, href) {
+  const { written, count } = staged;
+  const isDone = written === count;
+  const all = grouped(count);
+  const done = say(
+    count === 1 ? "Imported 1 row." : `Imported all ${all} rows.`,
+    `${all}行を取り込みました。`,
+  );
+  return {
+    blocks: [
+      isDone ? note(done, "good") : barOf(say("Importing", "取り込み中"), written, count),
+      summaryOf(staged),
+      links({ label: say("Import another file", "別のファイルを取り込む"), href }),
+    ],
+    refreshSeconds: !isDone && 1,
+  };
+}
+
+/** The page of an import that is being checked, is being written or is done; otherwise nothing. */
+export function progressOf(ctx, staged, href) {
+  if (staged.state === "checking") return whileChecking(ctx, staged, href);
+  if (staged.state === "confirmed") return whileWriting(staged, href);
+}
+
+/** Above the preview of an import whose writing failed. */
+export function stoppedNote({ written, count }) {
+  const [done, all] = [written, count].map(grouped);
+  return note(
+    say(
+      `Stopped after ${done} of ${all} rows. Choose Import to carry on.`,
+      `${done} / ${all}行で止まっています。「取り込む」を押すと再開します。`,
+    ),
+    "bad",
+  );
+}
