@@ -1,38 +1,90 @@
-const MOST_KEYS = 64;
+// Hot calls that arrive in one turn of the event loop share one statement. It starts after each of
+// its callers arrived, so none gets older data than a statement of its own would have given.
+import { isUnreachable } from "./database.js";
+
+const MOST_READS = 64;
+// Writes run one after another in their statement, so more would wait longer than they save.
+const MOST_WRITES = 8;
+const PATIENCE_MS = 10;
+const LOCK_TIMED_OUT = "55P03";
 
 /**
- * Makes `(ctx, key) => row` for a hot read, answering the calls of one turn of the event loop with
- * one statement. That statement starts after each of its callers arrived, so none gets older data
- * than a query of its own would have given.
- *
- * `select` finds at most one row for `asked.key`, a bytea, at the instant `asked.at`.
+ * Makes `(ctx, call) => answer` from `answerAll(ctx, calls)`, which gives the answers in order.
+ * A full batch leaves at once, so that the database works while the next one fills.
  */
-export function batchedRead(select) {
+function inBatches(most, answerAll) {
+  const filling = new WeakMap();
+
+  function openBatch(ctx) {
+    const batch = { calls: [] };
+    batch.answers = new Promise((resolve) => {
+      const timer = setImmediate(() => batch.send());
+      batch.send = () => {
+        clearImmediate(timer);
+        filling.delete(ctx.db);
+        resolve(answerAll(ctx, batch.calls));
+      };
+    });
+    filling.set(ctx.db, batch);
+    return batch;
+  }
+
+  return async (ctx, call) => {
+    const { calls, answers, send } = filling.get(ctx.db) ?? openBatch(ctx);
+    const place = calls.push(call) - 1;
+    if (calls.length === most) send();
+    return (await answers)[place];
+  };
+}
+
+/**
+ * Makes `(ctx, calls) => rows`, which runs `select` once for each call, if `condition` holds. It
+ * sees the instant as `asked.at`, and the call's fields, named and typed by `types`, beside it.
+ */
+function forEachCall(types, select, condition = "true") {
+  const names = Object.keys(types);
+  const arrays = names.map((name, n) => `(select $${n + 2}::${types[name]}[])`);
   // The subqueries hide the batch's size from the planner, which would otherwise plan each afresh,
-  // and the limit keeps each key a lookup by index. The offset keeps `asked.at` a plain column:
+  // and the limit keeps each call a lookup by index. The offset keeps `asked.at` a plain column:
   // a SQL function that is passed a subquery is not inlined, and then reads every store's rows.
   const text = `
     select asked.place, answer.*
-      from (select key, place, (select $2::timestamptz) as at
-              from unnest((select $1::bytea[])) with ordinality as given (key, place) offset 0) asked,
+      from (select given.*, (select $1::timestamptz) as at
+              from unnest(${arrays}) with ordinality as given (${names}, place)
+             where (select ${condition}) offset 0) asked,
            lateral (${select} limit 1) answer`;
-  const filling = new WeakMap();
 
-  function openBatch({ db, clock }) {
-    const keys = [];
-    const rows = new Promise(setImmediate).then(async () => {
-      if (filling.get(db)?.keys === keys) filling.delete(db);
-      const byPlace = [];
-      for (const row of await db.rows(text, [keys, clock.now()])) byPlace[row.place] = row;
-      return byPlace;
-    });
-    filling.set(db, { keys, rows });
-  }
-
-  return async (ctx, key) => {
-    if (!(filling.get(ctx.db)?.keys.length < MOST_KEYS)) openBatch(ctx);
-    const { keys, rows } = filling.get(ctx.db);
-    const place = keys.push(key);
-    return (await rows)[place];
+  return async ({ db, clock }, calls) => {
+    const columns = names.map((name) => calls.map((call) => call[name]));
+    const rows = [];
+    for (const row of await db.rows(text, [clock.now(), ...columns])) rows[row.place - 1] = row;
+    return rows;
   };
 }
+
+/** No call can fail another: if their shared statement is refused, each runs alone. */
+function batched(types, select, { most, sharedIf }) {
+  const [alone, together] = [forEachCall(types, select), forEachCall(types, select, sharedIf)];
+  return inBatches(most, async (ctx, calls) => {
+    if (calls.length === 1) return alone(ctx, calls);
+    try {
+      return await together(ctx, calls);
+    } catch (error) {
+      if (isUnreachable(error) && !(sharedIf && error.code === LOCK_TIMED_OUT)) throw error;
+      return calls.map(async (call) => (await alone(ctx, [call]))[0]);
+    }
+  });
+}
+
+/** Makes `(ctx, call) => row` for a `select` that finds at most one. */
+export const batchedRead = (types, select) => batched(types, select, { most: MOST_READS });
+
+/**
+ * The same for a `select` that writes. Calls that share a statement commit together. It gives up
+ * on a lock after a moment, so that one locked card holds up no other and nothing deadlocks.
+ */
+export const batchedWrite = (types, select) =>
+  batched(types, select, {
+    most: MOST_WRITES,
+    sharedIf: `set_config('lock_timeout', '${PATIENCE_MS}', true) is not null`,
+  });

@@ -7,13 +7,19 @@ import { acceptSession } from "../accounts/index.js";
 /** The hash of the request's session token, for a route that reads the session itself. */
 export const tokenHashOf = (request) => hashToken(bearerOf(request));
 
-const findSession = batchedRead(`
+const findSession = batchedRead(
+  { token_hash: "bytea" },
+  `
   select s.id as session_id, s.expires_at as session_expires_at, s.created_at, s.user_id, l.card_id
-    from sessions s left join card_links l using (user_id) where s.token_hash = asked.key`);
+    from sessions s left join card_links l using (user_id) where s.token_hash = asked.token_hash`,
+);
 
 async function identify(request) {
   const { ctx } = request.server;
-  const row = await acceptSession(ctx, await findSession(ctx, tokenHashOf(request)));
+  const row = await acceptSession(
+    ctx,
+    await findSession(ctx, { token_hash: tokenHashOf(request) }),
+  );
   request.shopper = {
     userId: row.user_id,
     sessionId: row.session_id,

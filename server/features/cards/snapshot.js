@@ -29,11 +29,14 @@ export const toSnapshot = (row, now) => ({
   fetched_at: now,
 });
 
-const findSnapshot = batchedRead(`select ${SESSION_AND_CARD.columns} from ${SESSION_AND_CARD.tables}
-  where s.token_hash = asked.key`);
+const findSnapshot = batchedRead(
+  { token_hash: "bytea" },
+  `select ${SESSION_AND_CARD.columns} from ${SESSION_AND_CARD.tables}
+  where s.token_hash = asked.token_hash`,
+);
 
 export async function readSnapshot(ctx, tokenHash) {
-  const row = await acceptSession(ctx, await findSnapshot(ctx, tokenHash));
+  const row = await acceptSession(ctx, await findSnapshot(ctx, { token_hash: tokenHash }));
   if (!row.card_number) throw refuse.card_required();
   return toSnapshot(row, ctx.clock.now());
 }

@@ -23,7 +23,9 @@ export const homeSchema = object({
 
 const [USER, NOW] = ["s.user_id", "asked.at"];
 
-const findHome = batchedRead(`
+const findHome = batchedRead(
+  { token_hash: "bytea" },
+  `
   select ${SESSION_AND_CARD.columns}, l.id as link_id,
          ${couponsReadySql(USER, NOW)} as coupons_ready,
          ${pointsSql(USER, NOW)} as app_points,
@@ -35,11 +37,12 @@ const findHome = batchedRead(`
                  ) order by mine.brand_position, mine.position), '[]')
             from (${myStoresSql(USER)}) mine) as my_stores
     from ${SESSION_AND_CARD.tables}
-   where s.token_hash = asked.key`);
+   where s.token_hash = asked.token_hash`,
+);
 
 /** The session and everything on Home, in one statement. */
 export async function readHome(ctx, tokenHash) {
-  const row = await acceptSession(ctx, await findHome(ctx, tokenHash));
+  const row = await acceptSession(ctx, await findHome(ctx, { token_hash: tokenHash }));
   return {
     card: row.link_id && toSnapshot(row, ctx.clock.now()),
     link_id: row.link_id,

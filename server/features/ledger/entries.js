@@ -32,6 +32,9 @@ export const toTransaction = (entry) => ({
 export const findEntry = ({ db }, entryId) =>
   db.one("select * from ledger_entries where id = $1", [entryId]);
 
+export const findEntries = ({ db }, entryIds) =>
+  db.rows("select * from ledger_entries where id = any ($1) order by id", [entryIds]);
+
 /** Changes a card's yen and points, and returns the entry that says so. */
 export function postEntry({ db, clock }, cardId, { kind, yen = 0, points = 0, ...where }) {
   return db.one("select * from post_entry($1, $2, $3, $4, $5, $6, $7, $8, $9)", [

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
+import { batchedWrite } from "../../platform/batching.js";
 import { MINUTE } from "../../platform/clock.js";
 import { refuse } from "../../platform/errors.js";
 import { encodeBarcode, encodeQr } from "../../platform/symbols.js";
@@ -11,18 +12,22 @@ const LIFETIME = 5 * MINUTE;
 const TRIES = 100;
 const PAUSE_MS = 20;
 
+const issue = batchedWrite(
+  { token_hash: "bytea", id: "uuid", code_hash: "bytea", expires_at: "timestamptz" },
+  "select * from issue_pay_code(asked.token_hash, asked.id, asked.code_hash, asked.at, asked.expires_at)",
+);
+
 async function tryToIssue(ctx, tokenHash) {
   const id = randomUUID();
   const code = drawCode(ctx.config.PAY_CODE_PREFIX);
   const issued_at = ctx.clock.now();
   const expires_at = new Date(issued_at.getTime() + LIFETIME);
-  const row = await ctx.db.one("select * from issue_pay_code($1, $2, $3, $4, $5)", [
-    tokenHash,
+  const row = await issue(ctx, {
+    token_hash: tokenHash,
     id,
-    hashPayCode(ctx, code),
-    issued_at,
+    code_hash: hashPayCode(ctx, code),
     expires_at,
-  ]);
+  });
   const { outcome, balance_yen } = await acceptSession(ctx, row.session_id && row);
   if (outcome === "card_required") throw refuse.card_required();
   if (outcome === "card_frozen") throw refuseMoney.card_frozen();

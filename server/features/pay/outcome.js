@@ -1,13 +1,14 @@
+import { batchedRead } from "../../platform/batching.js";
 import { found } from "../../platform/errors.js";
-import { toTransaction } from "../ledger/index.js";
+import { findEntries, toTransaction } from "../ledger/index.js";
 
-const CODE_AND_ENTRIES = `
-  select p.card_id as code_card_id, p.expires_at, l.code_id is not null as is_live, e.*
-    from pay_codes p
-    left join live_pay_codes l on l.card_id = p.card_id and l.code_id = p.id
-    left join ledger_entries e on e.id = any (p.decline_ids || p.payment_id)
-   where p.id = $1 and p.owner_hash = pay_code_owner($1, $2)
-   order by e.id`;
+const findCode = batchedRead(
+  { id: "uuid", user_id: "uuid" },
+  `select p.card_id, p.expires_at, l.code_id is not null as is_live,
+          array_remove(p.decline_ids || p.payment_id, null) as entry_ids
+     from pay_codes p left join live_pay_codes l on l.card_id = p.card_id and l.code_id = p.id
+    where p.id = asked.id and p.owner_hash = pay_code_owner(asked.id, asked.user_id)`,
+);
 
 /** Waits for a payment that is under way, so whatever is read afterwards is final. */
 const endCode = ({ db }, userId, id) =>
@@ -20,15 +21,15 @@ const endCode = ({ db }, userId, id) =>
 
 /** A user's code: `{id, card_id, expires_at, status, payment, declines}`. */
 export async function readPayCode(ctx, userId, id) {
-  const rows = await ctx.db.rows(CODE_AND_ENTRIES, [id, userId]);
-  const { code_card_id, expires_at, is_live } = found(rows[0]);
+  const code = found(await findCode(ctx, { id, user_id: userId }));
+  const { card_id, expires_at, is_live, entry_ids } = code;
   // A till may have scanned it in its last instant, so "expired" is said only of an ended code.
   if (is_live && expires_at <= ctx.clock.now()) return endPayCode(ctx, userId, id);
-  const charges = rows.filter((row) => row.id).map(toTransaction);
+  const charges = entry_ids.length ? (await findEntries(ctx, entry_ids)).map(toTransaction) : [];
   const payment = charges.find(({ status }) => status === "completed") ?? null;
   return {
     id,
-    card_id: code_card_id,
+    card_id,
     expires_at,
     status: payment ? "used" : is_live ? "issued" : "expired",
     payment,

@@ -84,6 +84,15 @@ test("more phones wait than there are connections, and each hears only of its ow
   );
 });
 
+test("a wait that runs out tells of a decline that was too few to end it", async () => {
+  const member = await shopper();
+  const { code, path } = await member.showCode();
+  const hearing = member.api.get(`${path}?wait=3&seen=1`);
+  await sleep(50);
+  await till.pay({ code, amount_yen: 1500 });
+  assert.equal((await hearing).body.declines.length, 1);
+});
+
 test("a wait ends by itself, and is bounded", async () => {
   const member = await shopper();
   const { path } = await member.showCode();

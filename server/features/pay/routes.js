@@ -72,10 +72,10 @@ export default async function payRoutes(app) {
       const seen = query.seen || 0;
       const code = await readPayCode(ctx, shopper.userId, id);
       if (!query.wait || code.status !== "issued" || code.declines.length > seen) return code;
-      await room.wait({ code, seen, seconds: query.wait, response: reply.raw });
+      const isUnchanged = await room.wait({ code, seen, seconds: query.wait, response: reply.raw });
       // A connection kept alive would hold up the shutdown.
       if (room.isClosed) reply.header("connection", "close");
-      return readPayCode(ctx, shopper.userId, id);
+      return isUnchanged ? code : readPayCode(ctx, shopper.userId, id);
     },
   );
 

@@ -1,30 +1,44 @@
+import { batchedWrite } from "../../platform/batching.js";
 import { refuse } from "../../platform/errors.js";
 import { entryIdOf, findEntry, hashStripeCode, refundPayment } from "../ledger/index.js";
 import { hashPayCode } from "../pay/index.js";
 import { replyTo } from "./answers.js";
 import { refuseTill } from "./refusals.js";
 
-const PAY = `
-  select a.body_hash, a.cancelled, a.refusal, a.details, a.language, a.id, a.card_id, a.kind,
-         a.channel, a.store_name, a.amount_yen, a.balance_after_yen, a.occurred_at
-    from active_terminals t left join take_payment(t, $2, $3, $4, $5, $6, $7, $8, $9, $10) a on true
-   where t.key_hash = $1`;
+const pay = batchedWrite(
+  {
+    key_hash: "bytea",
+    request_id: "text",
+    body_hash: "bytea",
+    language: "text",
+    yen: "bigint",
+    code_hash: "bytea",
+    card_number: "text",
+    stripe_hash: "bytea",
+    merchant_name: "text",
+  },
+  `select a.body_hash, a.cancelled, a.refusal, a.details, a.language, a.id, a.card_id, a.kind,
+          a.channel, a.store_name, a.amount_yen, a.balance_after_yen, a.occurred_at
+     from active_terminals t
+     left join take_payment(t, asked.request_id, asked.body_hash, asked.language, asked.yen,
+                            asked.code_hash, asked.card_number, asked.stripe_hash,
+                            asked.merchant_name, asked.at) a on true
+    where t.key_hash = asked.key_hash`,
+);
 
 /** The key's check, the replay and the payment, in one round trip. Gives `{status, body}`. */
 export async function takePayment(ctx, keyHash, call, payment) {
   const { amount_yen, code, card_number, stripe_code, merchant_name } = payment;
-  const payer = code
-    ? [hashPayCode(ctx, code), null, null, merchant_name]
-    : [null, card_number, hashStripeCode(ctx, card_number, stripe_code), null];
-  const answer = await ctx.db.one(PAY, [
-    keyHash,
-    call.requestId,
-    call.bodyHash,
-    call.language,
-    amount_yen,
-    ...payer,
-    ctx.clock.now(),
-  ]);
+  const answer = await pay(ctx, {
+    key_hash: keyHash,
+    request_id: call.requestId,
+    body_hash: call.bodyHash,
+    language: call.language,
+    yen: amount_yen,
+    ...(code
+      ? { code_hash: hashPayCode(ctx, code), merchant_name }
+      : { card_number, stripe_hash: hashStripeCode(ctx, card_number, stripe_code) }),
+  });
   if (!answer) throw refuseTill.unauthorized();
   if (answer.cancelled !== null) return replyTo(call, answer);
   // The gateway, with no merchant to pay.
