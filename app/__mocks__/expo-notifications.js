@@ -11,6 +11,7 @@ export const fakeNotifications = {
   reset() {
     const blank = { granted: false, prompts: 0, channels: [], lastTap: null, isRegistered: false };
     Object.assign(this, blank, { answer: true, hasService: true, token: "device-token" });
+    Object.assign(this, { canAskAgain: true, isChannelOff: false });
   },
   receive: (push) => listeners.received.forEach((listener) => listener(asNotification(push))),
   /** Taps a push in the system's list. With the app closed, the tap waits for its start. */
@@ -22,19 +23,28 @@ export const fakeNotifications = {
 const fake = fakeNotifications;
 fake.reset();
 
-export const AndroidImportance = { DEFAULT: 5 };
+export const AndroidImportance = { NONE: 2, DEFAULT: 5 };
 
 export const setNotificationHandler = (handler) => (fake.handler = handler);
 
 export const setNotificationChannelAsync = async (id) => fake.channels.push(id);
 
-export const getPermissionsAsync = async () => ({ granted: fake.granted });
+export const getNotificationChannelAsync = async (id) =>
+  fake.channels.includes(id)
+    ? { importance: AndroidImportance[fake.isChannelOff ? "NONE" : "DEFAULT"] }
+    : null;
+
+export const getPermissionsAsync = async () => ({
+  granted: fake.granted,
+  canAskAgain: fake.canAskAgain,
+});
 
 export async function requestPermissionsAsync() {
   // Android 13 shows no prompt until a channel exists.
   if (Platform.OS === "ios" || fake.channels.length > 0) {
     fake.prompts++;
     fake.granted = fake.answer;
+    fake.canAskAgain = fake.answer || Platform.OS === "android";
   }
   return getPermissionsAsync();
 }

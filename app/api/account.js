@@ -10,7 +10,11 @@ export const postMagicLink = (email) =>
 export const postRedeem = (data) =>
   call({ method: "post", url: "/v1/auth/magic-link/redeem", data });
 
-export const postSignOut = (data) => call({ method: "post", url: "/v1/auth/sign-out", data });
+export const postRevocation = (revocation_key) =>
+  call({ method: "post", url: "/v1/auth/revoke", data: { revocation_key } });
+
+export const postSignOutEverywhere = () =>
+  call({ method: "post", url: "/v1/auth/sign-out", data: { everywhere: true } });
 
 export const patchMe = (data) => call({ method: "patch", url: "/v1/me", data });
 

@@ -11,6 +11,8 @@ import { duringPrompt } from "./presence";
 /** Pushes arrive by themselves, so the inbox is read only when the app comes into view. */
 export const INBOX_POLL_MS = null;
 
+const CHANNEL = "offers";
+
 // An open app shows its own notice. The system's banner would slide over a code at the till.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -21,6 +23,16 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** "granted", "unasked" while the system would still prompt, or "blocked". */
+export async function readAccess() {
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted) return canAskAgain ? "unasked" : "blocked";
+  // Android's settings can switch the one channel off and leave the permission on.
+  const channel =
+    Platform.OS === "android" && (await Notifications.getNotificationChannelAsync(CHANNEL));
+  return channel?.importance === Notifications.AndroidImportance.NONE ? "blocked" : "granted";
+}
+
 export async function requestPermission() {
   // Android 13 shows no prompt until a channel exists. This importance never pops up over the app.
   if (Platform.OS === "android") await makeChannel();
@@ -28,7 +40,7 @@ export async function requestPermission() {
 }
 
 const makeChannel = () =>
-  Notifications.setNotificationChannelAsync("offers", {
+  Notifications.setNotificationChannelAsync(CHANNEL, {
     name: words.channel,
     importance: Notifications.AndroidImportance.DEFAULT,
   });

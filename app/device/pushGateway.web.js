@@ -10,6 +10,8 @@ export const INBOX_POLL_MS = 3000;
 const savedToken = savedValue("phone", "local push token");
 const handlers = { receive: new Set(), open: new Set() };
 
+export const readAccess = async () => ((await savedToken.read()) ? "granted" : "unasked");
+
 export const requestPermission = () =>
   savedToken.write(`local:${Math.random().toString(36).slice(2)}`);
 

@@ -2,7 +2,8 @@ import { patchMe } from "../api/account";
 import { presence } from "../device/presence";
 import { savedValue } from "../device/storage";
 import { createStore } from "../utils/createStore";
-import { afterSignOut, session } from "./session";
+import { retryRevocations, revokedCount } from "./revocations";
+import { session } from "./session";
 
 const MOST_SEEN = 50;
 
@@ -22,11 +23,13 @@ async function sendToken() {
   const sessionToken = session.get().account?.token;
   if (!sessionToken) return;
   try {
-    const [push_token] = await Promise.all([pushGateway().registerToken(), afterSignOut()]);
-    const pair = `${sessionToken} ${push_token}`;
-    if (!push_token || pair === lastSent || session.get().account?.token !== sessionToken) return;
+    const push_token = await pushGateway().registerToken();
+    // Ending an earlier session clears the token on the server, so it is then sent again.
+    const sending = `${sessionToken} ${push_token} ${revokedCount.get()}`;
+    if (!push_token || sending === lastSent || session.get().account?.token !== sessionToken)
+      return;
     await patchMe({ push_token });
-    lastSent = pair;
+    lastSent = sending;
   } catch {
     // The inbox still shows the day's push.
   }
@@ -39,6 +42,12 @@ export async function askForPush() {
   await pushGateway()
     .requestPermission()
     .then(sendToken, () => savedAsked.remove());
+}
+
+/** "granted", "unasked", or "blocked" when only the phone's settings can allow pushes. */
+export async function readPushAccess() {
+  const access = await pushGateway().readAccess();
+  return access === "unasked" && (await savedAsked.read()) ? "blocked" : access;
 }
 
 export function markSeen({ id }) {
@@ -91,6 +100,8 @@ export function listenForPushes(navigation) {
   const stops = [
     session.subscribe(followSession),
     presence.subscribe((state) => state === "active" && sendToken()),
+    retryRevocations(),
+    revokedCount.subscribe(sendToken),
     gateway.onReceive(noteArrival),
     gateway.onOpen(async (push) => {
       await restoring;

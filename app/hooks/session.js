@@ -1,4 +1,4 @@
-import { patchMe, postSignOut } from "../api/account";
+import { patchMe } from "../api/account";
 import { getMemberCard, homeRead } from "../api/card";
 import { callAs } from "../api/client";
 import { language } from "../device/language";
@@ -11,12 +11,13 @@ import {
 } from "../device/storage";
 import { createStore } from "../utils/createStore";
 import { clearReads, entryOf, fetchEntry, restoreEntry } from "./readCache";
+import { revoke } from "./revocations";
 import { restorePreferences } from "./usePreference";
 import { useStore } from "./useStore";
 
 /*
  * The one owner of who is signed in and which card this phone holds:
- * `{account: {token, id, email} or null, memberCard, memberCardError, ended, news}`.
+ * `{account: {token, revocationKey, id, email} or null, memberCard, memberCardError, ended, news}`.
  * `ended` is how the last session ended: "expired", "left" or "deleted".
  * `news` is something for Home to announce once: "cardLinked" or "noPassword".
  */
@@ -67,17 +68,11 @@ export async function restoreSession() {
   await restoreEntry(home);
 }
 
-let signingOut;
-const tellServerOfSignOut = () => (signingOut = postSignOut({}).catch(() => {}));
-
-/** A sign-out clears the push token on the server, so a new token has to wait for it. */
-export const afterSignOut = () => signingOut;
-
-export function beginSession({ token, user }) {
-  const account = { token, id: user.id, email: user.email };
-  if (session.get().account?.id === user.id) {
-    // The same person proved themselves again, so the older session has no further use.
-    tellServerOfSignOut();
+export function beginSession({ token, revocation_key, user }) {
+  const account = { token, revocationKey: revocation_key, id: user.id, email: user.email };
+  const earlier = session.get().account;
+  if (earlier) revoke(earlier.revocationKey);
+  if (earlier?.id === user.id) {
     become({ ...session.get(), account });
   } else {
     wipeSavedAccount();
@@ -95,9 +90,9 @@ export function endSession(ended = "left") {
   become({ account: null, ended });
 }
 
-/** Works with no network too: the phone is wiped whether or not the server hears of it. */
+/** The phone is wiped at once, and the server is told as soon as it can be reached. */
 export function signOut() {
-  tellServerOfSignOut();
+  revoke(session.get().account.revocationKey);
   endSession();
 }
 

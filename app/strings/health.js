@@ -16,7 +16,9 @@ export default inLanguage({
     pressureChart: "Blood pressure, last 30 days",
     noRecentData: "Nothing was recorded in the last 30 days.",
     trend: (name, first, last) => `${name} went from ${first} to ${last}`,
-    staysHere: "These figures are read from your phone's health store and never leave the phone.",
+    privacyTitle: "Nothing leaves your phone",
+    privacy:
+      "The app reads your height, weight, body fat, BMI and blood pressure, only to show them here. It never changes, saves, sends or shares them.",
     deniedTitle: "Health access is off",
     denied: "Allow this app to read your health data in settings, then come back here.",
     unsupportedTitle: "Not available on this phone",
@@ -41,7 +43,9 @@ export default inLanguage({
     pressureChart: "血圧（過去30日）",
     noRecentData: "過去30日間の記録はありません。",
     trend: (name, first, last) => `${name}は${first}から${last}になりました`,
-    staysHere: "端末のヘルスケアデータを表示しています。端末の外に送信されることはありません。",
+    privacyTitle: "データは端末の外に出ません",
+    privacy:
+      "身長・体重・体脂肪率・BMI・血圧を、この画面に表示するためだけに読み取ります。書き換えや保存、送信、第三者への提供は行いません。",
     deniedTitle: "許可が必要です",
     denied: "設定でヘルスケアデータの読み取りを許可してから、この画面に戻ってください。",
     unsupportedTitle: "この端末は非対応です",

@@ -8,6 +8,11 @@ export default inLanguage({
       notify_news: { title: "News", caption: "Campaigns, events and your stores' notices" },
       notify_coupons: { title: "Coupons", caption: "When a new coupon starts" },
     },
+    access: {
+      unasked: "This phone has not allowed notifications yet.",
+      blocked: "Notifications from this app are turned off in your phone's settings.",
+    },
+    allowPushes: "Allow notifications",
     account: "Account",
     everywhere: {
       action: "Sign out everywhere",
@@ -31,6 +36,11 @@ export default inLanguage({
       notify_news: { title: "お知らせ", caption: "キャンペーンやマイ店舗の情報" },
       notify_coupons: { title: "クーポン", caption: "新着クーポンのご案内" },
     },
+    access: {
+      unasked: "この端末では、まだ通知が許可されていません。",
+      blocked: "端末の設定で、このアプリの通知がオフになっています。",
+    },
+    allowPushes: "通知を許可する",
     account: "アカウント",
     everywhere: {
       action: "全端末からログアウト",

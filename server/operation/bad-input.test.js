@@ -46,6 +46,7 @@ async function newCaller() {
     ...{ amount_yen: 1, payment_id: paid.id, coupon_ids: [], answers: { comment: "good" } },
     ...{ app_points: 100, exchange_rate: 1, reward_id: reward.id, lat: 35.6, lng: 139.7 },
     ...{ code: "123456", token: "unknown", q: "店", prefecture_code: 13 },
+    revocation_key: "0".repeat(64),
   };
   return { token: me.token, ids, values };
 }

@@ -71,7 +71,7 @@ test("sign-out gives the token up, and each new sign-in sends it again", async (
   // Proving oneself again ends the older session, which clears the token however slow that is.
   const credentials = { email: member.user.email, password: PASSWORD };
   const { body } = await demo.api.post("/v1/auth/sign-in", credentials);
-  await demo.api.put("/demo/faults", { delay_ms: 500, path: "/v1/auth/sign-out" });
+  await demo.api.put("/demo/faults", { delay_ms: 500, path: "/v1/auth/revoke" });
   system.token = "renewed";
   await act(async () => beginSession(body));
   await new Promise((resolve) => setTimeout(resolve, 1000));

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
+import Card from "../../components/Card";
 import EmptyState from "../../components/EmptyState";
 import Page from "../../components/Page";
 import ReadStatus from "../../components/ReadStatus";
@@ -20,6 +21,14 @@ export default function HealthScreen() {
   return (
     <Page title={common.health} onRefresh={health.refresh}>
       {health.readings ? <Figures {...health} /> : <NoFigures {...health} />}
+      <Card>
+        <Txt kind="strong" role="heading">
+          {words.privacyTitle}
+        </Txt>
+        <Txt kind="note" tone="muted">
+          {words.privacy}
+        </Txt>
+      </Card>
       <SettingsStandIn onChange={health.refresh} />
     </Page>
   );
@@ -57,9 +66,6 @@ function Figures({ access, readings, span, openSettings }) {
         readings={readings}
         span={span}
       />
-      <Txt kind="note" tone="muted" center>
-        {words.staysHere}
-      </Txt>
       {mayBeDenied ? null : toSettings}
     </>
   );

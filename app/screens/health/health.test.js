@@ -97,6 +97,7 @@ test("a refusal leads to the settings, is not asked again, and mends on the way 
   await openHealth({ willAllow: [] });
   await screen.findByText(/allow this app to read/i);
   expect(screen.queryAllByText("No data")).toHaveLength(isIos ? 6 : 0);
+  expect(screen.getByText("Nothing leaves your phone")).toBeVisible();
   await launch("health");
   await press("Open settings");
   const opened = () => (isIos ? Linking.openSettings.mock.calls.length : fakeHealth.settingsOpened);

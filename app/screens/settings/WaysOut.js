@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { deleteMe, postSignOut } from "../../api/account";
+import { deleteMe, postSignOutEverywhere } from "../../api/account";
 import Button from "../../components/Button";
 import Row from "../../components/Row";
 import RowGroup from "../../components/RowGroup";
@@ -13,7 +13,7 @@ const ON_THE_SERVER = [
   {
     texts: words.everywhere,
     icon: "phone-portrait-outline",
-    send: () => postSignOut({ everywhere: true }),
+    send: postSignOutEverywhere,
     endsAs: "left",
   },
   { texts: words.deletion, icon: "trash-outline", send: deleteMe, endsAs: "deleted" },

@@ -134,6 +134,20 @@ test("sign-out ends this session, or all, and clears the push token", async () =
   assertRefused(await third.get("/v1/me"), 401, "unauthorized");
 });
 
+test("a revocation key ends its own session, once, and signs nobody in", async () => {
+  const { user, api: other } = await api.member({ password });
+  const { token, revocation_key } = (await signIn(user.email, password)).body;
+  const revoke = async () => (await api.post("/v1/auth/revoke", { revocation_key })).status;
+  const pushToken = async () => (await other.get("/v1/me")).body.push_token;
+  assertRefused(await api.as(revocation_key).get("/v1/me"), 401, "unauthorized");
+
+  await api.as(token).patch("/v1/me", { push_token: "device-b" });
+  assert.deepEqual([await revoke(), await pushToken()], [204, null]);
+  assertRefused(await api.as(token).get("/v1/me"), 401, "unauthorized");
+  await other.patch("/v1/me", { push_token: "device-c" });
+  assert.deepEqual([await revoke(), await pushToken()], [204, "device-c"]);
+});
+
 test("a push token belongs to the last account that sent it", async () => {
   const [one, other] = [await api.member(), await api.member()];
   await one.api.patch("/v1/me", { push_token: "shared", notify_news: false });

@@ -7,10 +7,11 @@ import { messages } from "./messages.js";
 import { changePassword, signInWithPassword } from "./passwords.js";
 import { refuseAccount } from "./refusals.js";
 import { emailSchema, passwordSchema, preferences, userSchema } from "./schemas.js";
-import { signOut } from "./sessions.js";
+import { revokeSession, signOut, withRevocationKey } from "./sessions.js";
 import { getUser, updateUser } from "./users.js";
 
-const signedIn = object({ token: string, user: userSchema });
+const revocation_key = { ...string, pattern: "^[0-9a-f]{64}$" };
+const signedIn = object({ token: string, revocation_key, user: userSchema });
 const fromCaller = (request) => ({
   ...request.body,
   language: languageOf(request),
@@ -56,7 +57,7 @@ export default async function accountRoutes(app) {
         response: { 200: signedIn },
       },
     },
-    (request) => redeemMagicLink(ctx, fromCaller(request)),
+    (request) => redeemMagicLink(ctx, fromCaller(request)).then(withRevocationKey),
   );
 
   app.post(
@@ -69,7 +70,7 @@ export default async function accountRoutes(app) {
         response: { 200: signedIn },
       },
     },
-    (request) => signInWithPassword(ctx, fromCaller(request)),
+    (request) => signInWithPassword(ctx, fromCaller(request)).then(withRevocationKey),
   );
 
   app.post(
@@ -83,6 +84,22 @@ export default async function accountRoutes(app) {
     },
     async ({ shopper, body }, reply) => {
       await signOut(ctx, shopper.userId, body.everywhere ? null : shopper.sessionId);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    "/v1/auth/revoke",
+    {
+      config: { access: "guest" },
+      schema: {
+        summary: "End a session without its token",
+        body: object({ revocation_key }),
+        response: { 204: noContent },
+      },
+    },
+    async ({ body }, reply) => {
+      await revokeSession(ctx, body.revocation_key);
       return reply.code(204).send();
     },
   );

@@ -39,3 +39,17 @@ export async function signOut({ db }, userId, sessionId = null) {
     sessionId,
   ]);
 }
+
+/** A sign-in's reply with the key that ends its session. The key is good for nothing else. */
+export const withRevocationKey = (signedIn) => ({
+  ...signedIn,
+  revocation_key: hashToken(signedIn.token).toString("hex"),
+});
+
+/** Signs out for a phone that has already thrown its token away. An unknown key does nothing. */
+export async function revokeSession(ctx, key) {
+  const session = await ctx.db.one("select id, user_id from sessions where token_hash = $1", [
+    Buffer.from(key, "hex"),
+  ]);
+  if (session) await signOut(ctx, session.user_id, session.id);
+}
