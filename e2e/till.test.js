@@ -30,6 +30,12 @@ test("a scanned code is charged, refunded in part and then cancelled", async () 
   assert.equal(await field(page, "Amount (yen)").inputValue(), "１，２８０");
   await button(page, "Charge").click();
   await shows("Paid ¥1,280 · Balance ¥3,720");
+  for (const amount of ["", "0", "10000001"]) {
+    if (amount) await field(page, "Amount (yen)").fill(amount);
+    await button(page, "Charge").click();
+    await shows("Enter an amount from ¥1");
+  }
+  await field(page, "Amount (yen)").fill("1280");
   await button(page, "Charge").click();
   await shows("already been used");
 
@@ -37,8 +43,12 @@ test("a scanned code is charged, refunded in part and then cancelled", async () 
   await button(page, "Refund").click();
   await shows("Refunded ¥280 · Balance ¥4,000");
   await button(page, "Cancel").last().click();
-  await shows("Cancelled");
+  await shows("Payment ¥1,280 · Cancelled");
   assert.equal(await member.balance(), 5000);
+  await field(page, "Payment reference").fill("ZZZZ-ZZZZ");
+  await field(page, "Refund amount (yen)").fill("1");
+  await button(page, "Refund").click();
+  await shows("No payment with that reference");
 
   // The cursor is on a button now, which the scanner's Enter must not press.
   await scan(`A${member.card.card_number}A`);
@@ -56,9 +66,13 @@ test("a lost reply is retried and charges once", async () => {
   await field(page, "Lose the next reply").check();
   await button(page, "Charge").click();
   await shows("No reply");
+  await button(page, "Charge").click();
+  await shows("Retry it or cancel it first");
   assert.equal(await member.balance(), 4300);
   await button(page, "Retry").click();
   await shows("Paid ¥700 · Balance ¥4,300");
+  assert.equal(await field(page, "Amount (yen)").inputValue(), "");
+  await field(page, "Amount (yen)").fill("700");
   await button(page, "Top up").click();
   await shows("Topped up ¥700 · Balance ¥5,000");
   await button(page, "Check status").last().click();
@@ -71,10 +85,10 @@ test("the gateway pays in a merchant's name, in Japanese", async () => {
   await field(page, "店舗").selectOption({ label: "決済ゲートウェイ（加盟店）" });
   await field(page, "支払いコードまたはカード番号").fill((await member.showCode()).code);
   await field(page, "金額（円）").fill("9000");
-  await button(page, "支払う").click();
+  await button(page, "決済する").click();
   await shows("残高が不足しています");
   await field(page, "金額（円）").fill("450");
-  await button(page, "支払う").click();
+  await button(page, "決済する").click();
   await shows("支払い完了 ¥450");
   const [paid] = (await member.api.get("/v1/card/transactions")).body.items;
   assert.equal(paid.store_name, "まちかどベーカリー");

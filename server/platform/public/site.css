@@ -40,6 +40,10 @@
   --pico-del-color: #d1203a;
 }
 
+/* Japanese labels break between phrases, where the browser can tell them. */
+:lang(ja) {
+  word-break: auto-phrase;
+}
 h1,
 h2,
 h3 {
@@ -56,6 +60,9 @@ button,
 [role="button"] {
   border-radius: 30px;
   font-weight: 600;
+}
+main.container {
+  padding-top: 1.5rem;
 }
 .narrow {
   max-width: 32rem;
