@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { createRequire } from "node:module";
 import { Command } from "commander";
 import { addBackupCommands } from "./backup/commands.js";
 import { addStaffCommands } from "./office/commands.js";
@@ -14,6 +15,7 @@ const STOP_WITHIN_MS = 25_000;
 
 const program = new Command("retail-loyalty")
   .description("The loyalty app's backend, till API and back office")
+  .version(createRequire(import.meta.url)("../package.json").version)
   .showHelpAfterError();
 
 const serverCommand = (name, description) =>

@@ -17,7 +17,9 @@ async function add(ctx, email, role) {
     console.log(`Password (shown only now): ${password}`);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    throw new OperatorError(`Cannot add ${email}. ${error.messageIn("en")}`);
+    throw new OperatorError(
+      `Cannot add ${email}. ${error.details.cause ? "It is not an e-mail address." : error.messageIn("en")}`,
+    );
   }
 }
 

@@ -178,6 +178,7 @@ test("`staff add` makes the first account of a live database, which has no other
   assert.equal(added.code, 0, added.output);
   for (const [args, cause] of [
     [["chief@example.com", "--role", "admin"], /already has this address/],
+    [["chief", "--role", "admin"], /Cannot add chief\. It is not an e-mail address/],
     [["other@example.com", "--role", "owner"], /content, support, admin/],
   ]) {
     const { code, output } = await add(...args);

@@ -23,6 +23,10 @@ export async function readInstallation(db) {
 
 /** Opens a database as it is, neither checked nor migrated. */
 export async function connect(location, config, log) {
+  // Taken for a folder, a mistyped URL would leave its password in the folder's name.
+  if (location.includes("://") && !isPostgresUrl(location)) {
+    throw new OperatorError("A database URL must start with postgres:// or postgresql://.");
+  }
   const db = await openDatabase(location, config, log);
   try {
     await db.run("select");

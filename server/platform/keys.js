@@ -33,7 +33,9 @@ function findSecretKey(config, location, { isNew }) {
   }
   if (isPostgresUrl(location)) {
     throw new OperatorError(
-      "SECRET_KEY is required on PostgreSQL. Make one with `openssl rand -hex 32` and keep it safe.",
+      isNew
+        ? "SECRET_KEY is required on PostgreSQL. Make one with `openssl rand -hex 32` and keep it safe."
+        : "SECRET_KEY is required on PostgreSQL. Set it to the key that this database was made with.",
     );
   }
   const file = keyFileOf(location);

@@ -49,6 +49,7 @@ test("a live database refuses a wrong key and the demo", async (t) => {
   const database = await newDatabase(t);
   await (await spawnServer(["serve", "--database", database], withKey)).stop();
   await assertFails("serve", database, { env: { SECRET_KEY: "x".repeat(32) } }, /not the one/);
+  await assertFails("serve", database, {}, /was made with|is missing/);
   await assertFails("demo", database, {}, /not a demo's/);
 });
 
@@ -89,6 +90,18 @@ test("instances that start together migrate and seed once", onlyOnPostgres, asyn
   assert.deepEqual(await querySql(database, "select count(*)::int from users"), [{ count: 1 }]);
 });
 
-test("a bad setting is named", async () => {
-  await assertFails("demo", "", { env: { MEMBER_BARCODE: "ean13" } }, /MEMBER_BARCODE/);
+test("a bad setting is named, with what it should be", async () => {
+  const env = { MEMBER_BARCODE: "ean13", SMTP_URL: "mail.example.com", TOPUP_MAX_YEN: "49,000" };
+  const causes =
+    /SMTP_URL must be an smtp:.*MEMBER_BARCODE must be one of code128, codabar, itf; TOPUP_MAX_YEN must be a whole number from 1/;
+  await assertFails("demo", "", { env }, causes);
+});
+
+test("a mistyped database is not passed off as the real one", onlyOnEmbedded, async (t) => {
+  const cwd = path.dirname(await newDatabase(t));
+  await assertFails("serve", "postgress://me:secret@db/x", { cwd }, /must start with postgres:/);
+  assert.ok(!fs.existsSync(path.join(cwd, "postgress:")));
+  const verify = () => runCommand(["verify", "--database", "typo"], { cwd });
+  assert.match((await verify()).output, /no database in .*typo, so an empty one was made/);
+  assert.doesNotMatch((await verify()).output, /empty one/);
 });
