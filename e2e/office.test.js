@@ -77,7 +77,7 @@ async function importFile(kind, content) {
   await field(page, "File").setInputFiles(upload(`${kind}.csv`, content));
   await button(page, "Preview").click();
   await button(page, "Import").click();
-  await text(page, /^Imported all/).waitFor();
+  await text(page, /^Imported (all \d+ rows|1 row)\.$/).waitFor();
 }
 
 async function publishFlyer() {
@@ -118,6 +118,7 @@ test("under serve, staff go from an empty database to a shopper paying", async (
   await page.goto("/office/");
   await fill({ "E-mail": "chief@example.com", Password: /: (\S+)$/m.exec(added.output)[1] });
   await button(page, "Sign in").click();
+  await text(page, /^Nothing is set up yet/).waitFor();
 
   await openForm("Brands", "Add a brand", { ID: "mart", Name: "みどりマート" });
   await save();
@@ -125,7 +126,7 @@ test("under serve, staff go from an empty database to a shopper paying", async (
   await importFile("cards", CARDS);
 
   await openForm("Terminals", "Issue a terminal key", { Name: "1番レジ" });
-  await field(page, /^Store id/i).fill("s1");
+  await field(page, /駅前店/).check();
   await button(page, "Issue").click();
   const till = tillWith(server.api, await field(page, "Terminal key").inputValue());
 

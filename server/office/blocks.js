@@ -26,8 +26,8 @@ export const facts = (...entries) => shared("facts", { entries: entries.filter(B
 export const links = (...entries) => shared("links", { entries: entries.filter(Boolean) });
 
 /**
- * A column is `{label, value: (row) => …, href?: (row) => …, numeric?}`. A value is a string, a
- * `say()`, a number, a flag or a Date. `empty` is shown when there are no rows.
+ * A column is `{label, value: (row) => …, href?: (row) => …, numeric?, unbroken?}`. A value is
+ * a string, a `say()`, a number, a flag or a Date. `empty` is shown when there are no rows.
  */
 export const table = (columns, rows, { empty } = {}) => shared("table", { columns, rows, empty });
 

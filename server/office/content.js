@@ -102,7 +102,7 @@ export function contentSection({ path, title, order, params, noun, pages, ...kin
   });
 
   const withdraw = formPage({
-    title: say(`Withdraw ${noun.en}`, `${noun.ja}を取り下げ`),
+    title: say(`Withdraw ${noun.en}`, `${noun.ja}の取り下げ`),
     button: WITHDRAW,
     load,
     cancel: hrefOf,

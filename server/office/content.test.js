@@ -32,6 +32,9 @@ test("a brand and a store are added, edited, withdrawn and listed again", async 
   assert.equal(brand.id, "books");
   const twice = await staff.submit("/office/brands/new", { id: "books", name: "別" });
   assert.deepEqual(twice.wrongFields, ["id"]);
+  const namesake = await staff.submit("/office/brands/new", { id: "books2", name: "書 店" });
+  assert.deepEqual(namesake.wrongFields, ["name"]);
+  await staff.save(brand.path, { name: "書店", active: "on" });
 
   const fields = {
     name: "本の森",
@@ -195,4 +198,14 @@ test("rank rules and awards change together or not at all", async () => {
   await staff.save("/office/ranks", wanted);
   assert.equal((await (await api.member()).api.get("/v1/points")).body.exchange_rate, 0.35);
   assert.match(await logOf("Ranks"), /regular_exchange_rate: 0.3 → 0.35; referral: 50 → 1000/);
+});
+
+test("nothing can be added that has already ended, but a flyer may end today", async () => {
+  const wrongIn = async (section, fields) =>
+    (await staff.submit(`/office/${section}/new`, fields)).wrongFields;
+  const yesterday = `${dayIn(-1)} 23:59`;
+  assert.ok((await wrongIn("coupons", { valid_to: yesterday })).includes("valid_to"));
+  assert.ok((await wrongIn("surveys", { closes_at: yesterday })).includes("closes_at"));
+  assert.ok((await wrongIn("flyers", { valid_to: dayIn(-1) })).includes("valid_to"));
+  assert.ok(!(await wrongIn("flyers", { valid_to: dayIn(0) })).includes("valid_to"));
 });

@@ -55,6 +55,16 @@ function readTime(typed, formats, example) {
   return time;
 }
 
+/** A slip of the year or month would otherwise publish something that nobody ever sees. */
+function notPast(time, { earliest }) {
+  refuseUnless(
+    !earliest || time >= earliest,
+    "This is in the past.",
+    "過去の日時は指定できません。",
+  );
+  return time;
+}
+
 function readChoice(typed, { options }) {
   const chosen = options.find(([value]) => String(value) === typed);
   refuseUnless(chosen, "Choose from the list.", "一覧から選んでください。");
@@ -93,8 +103,8 @@ const drawnAs = (name, kind) => kindOfField(`/office/views/fields/${name}`, kind
 /**
  * `field.text(label, options)` and its like. A field is required unless `optional`, and then reads
  * as `blank` (null by default) when left empty. Other options: `hint`; `initial`; `width`, "half" or
- * "third"; `schema`, the JSON Schema of the value; `refused`, what to say when a rule refuses this field; and `options`,
- * a list of `[value, label]`.
+ * "third"; `schema`, the JSON Schema of the value; `refused`, what to say when a rule refuses this
+ * field; and `options`, a list of `[value, label]`.
  */
 export const field = {
   text: drawnAs("input"),
@@ -103,16 +113,19 @@ export const field = {
   paragraphs: drawnAs("textarea", { read: (typed) => typed.replaceAll("\r\n", "\n").trim() }),
   integer: drawnAs("input", { inputMode: "numeric", read: readInteger }),
   decimal: drawnAs("input", { inputMode: "decimal", read: readNumber }),
-  /** Reads as `YYYY-MM-DD`. */
+  /** Reads as `YYYY-MM-DD`. Takes `earliest`, in the same form. */
   date: drawnAs("input", {
     type: "date",
-    read: (typed) => readTime(typed, ["yyyy-M-d", "yyyyMMdd"], "2027-04-01").toISODate(),
+    read: (typed, self) =>
+      notPast(readTime(typed, ["yyyy-M-d", "yyyyMMdd"], "2027-04-01").toISODate(), self),
   }),
-  /** Typed in Japan's time; reads as an ISO instant. */
+  /** Typed in Japan's time; reads as an ISO instant. Takes `earliest`, a Date. */
   instant: drawnAs("input", {
     type: "datetime-local",
-    read: (typed) =>
-      readTime(typed, ["yyyy-M-d H:mm", "yyyy-M-d H:mm:ss"], "2027-04-01 09:00").toUTC().toISO(),
+    read: (typed, self) =>
+      notPast(readTime(typed, ["yyyy-M-d H:mm", "yyyy-M-d H:mm:ss"], "2027-04-01 09:00"), self)
+        .toUTC()
+        .toISO(),
     write: (value) => (value ? inJapan(new Date(value)).toFormat("yyyy-MM-dd'T'HH:mm") : ""),
   }),
   checkbox: drawnAs("checkbox", {

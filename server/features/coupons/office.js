@@ -22,6 +22,7 @@ const fields = async (ctx, coupon) => ({
   conditions: field.paragraphs(say("Conditions", "利用条件"), { optional: true, blank: "" }),
   valid_from: field.instant(FROM, { initial: ctx.clock.now(), width: "half" }),
   valid_to: field.instant(TO, {
+    earliest: !coupon && ctx.clock.now(),
     refused: say("It must end after it starts.", "開始日時より後にしてください。"),
     width: "half",
   }),
@@ -63,7 +64,11 @@ export default contentSection({
     { label: DISCOUNT, value: (row) => row.discount_text },
     { label: FROM, value: (row) => row.valid_from },
     { label: TO, value: (row) => row.valid_to },
-    { label: say("Points", "ポイント"), value: (row) => row.point_cost, numeric: true },
+    {
+      label: say("Price in points", "必要ポイント"),
+      value: (row) => row.point_cost,
+      numeric: true,
+    },
     {
       label: STATE,
       value: ({ withdrawn_at: withdrawn, valid_from: from, valid_to: to }) =>
@@ -88,6 +93,6 @@ export default contentSection({
   withdraw: withdrawCoupon,
   withdrawing: say(
     "A coupon stops working at once, even where it is activated. A reward goes off sale, and those who bought it keep it. This cannot be undone.",
-    "クーポンは利用登録済みの会員も含め、すぐに使えなくなります。特典は交換を終了し、交換済みの会員は引き続き使えます。元には戻せません。",
+    "クーポンは、「使う」を押した会員も含めてすぐに使えなくなります。特典は交換を終了し、交換済みの会員は引き続き使えます。元には戻せません。",
   ),
 });

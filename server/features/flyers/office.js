@@ -52,6 +52,7 @@ async function fields(ctx, edition) {
     }),
     valid_from: field.date(FROM, { initial: today, width: "third" }),
     valid_to: field.date(TO, {
+      earliest: !edition && today,
       refused: say("It must not be before the first day.", "開始日以降にしてください。"),
       width: "third",
     }),
@@ -92,9 +93,9 @@ export default contentSection({
   columns: ({ clock }) => [
     { label: TITLE, value: (row) => row.title },
     { label: STORES, value: (row) => row.store_count, numeric: true },
-    { label: PUBLISHED, value: (row) => row.published_on },
-    { label: FROM, value: (row) => row.valid_from },
-    { label: TO, value: (row) => row.valid_to },
+    { label: PUBLISHED, value: (row) => row.published_on, unbroken: true },
+    { label: FROM, value: (row) => row.valid_from, unbroken: true },
+    { label: TO, value: (row) => row.valid_to, unbroken: true },
     {
       label: STATE,
       value: ({ withdrawn, published_on: from, valid_to: to }) =>

@@ -1,4 +1,5 @@
 import fs from "node:fs/promises";
+import { grouped } from "../../office/index.js";
 import { databaseOption, withContext } from "../../platform/command.js";
 import { OperatorError, Refusal } from "../../platform/errors.js";
 import { MAX_SHEET_BYTES, refuseSheet } from "../../platform/spreadsheets/index.js";
@@ -6,7 +7,6 @@ import { checkFile, writeBatch } from "./importer.js";
 import { describeProblem } from "./problems.js";
 
 const MOST_PROBLEMS_LISTED = 1000;
-const grouped = (count) => count.toLocaleString("en");
 
 /** Reports to standard error, at most once a second and not at all for quick work. */
 function progressOf(doing) {
@@ -35,8 +35,10 @@ async function importBytes(ctx, kind, bytes, { brand, prefecture, skipBadRows, d
   });
   listProblems(problems);
   if (problems.length > 0 && !skipBadRows) {
+    const otherwise =
+      count > 0 ? `, or pass --skip-bad-rows to take the other ${grouped(count)}` : "";
     throw new OperatorError(
-      `Nothing was imported. Bad rows: ${grouped(problems.length)}. Mend them, or pass --skip-bad-rows to take the other ${grouped(count)}.`,
+      `Nothing was imported. Bad rows: ${grouped(problems.length)}. Mend them${otherwise}.`,
     );
   }
   if (count === 0) throw new OperatorError(`The file has no ${kind} to import.`);
@@ -54,12 +56,15 @@ async function importBytes(ctx, kind, bytes, { brand, prefecture, skipBadRows, d
 
 async function importFile(kind, file, options) {
   try {
-    if ((await fs.stat(file)).size > MAX_SHEET_BYTES) throw refuseSheet.sheet_too_large();
+    const stats = await fs.stat(file);
+    if (stats.isDirectory()) throw new OperatorError(`${file} is a folder. Name a file in it.`);
+    if (stats.size > MAX_SHEET_BYTES) throw refuseSheet.sheet_too_large();
     const bytes = await fs.readFile(file);
     await withContext(options, (ctx) => importBytes(ctx, kind, bytes, options));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    const hint = error.details.columns?.includes("brand") ? " --brand stands in for that one." : "";
+    const lacksBrand = error.code === "missing_columns" && error.details.columns.includes("brand");
+    const hint = lacksBrand ? " --brand stands in for that one." : "";
     throw new OperatorError(`${file}: ${error.messageIn("en")}${hint}`);
   }
 }

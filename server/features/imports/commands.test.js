@@ -88,3 +88,12 @@ test("a missing file is named", async () => {
   assert.equal(code, 1);
   assert.match(output, /no such file.*absent\.csv/);
 });
+
+test("a mistyped brand or prefecture is told once, with what would do", async () => {
+  const file = "name,address,lat,lng\nYak,高松市番町1,34.34,134.04\nGnu,高松市番町2,34.34,134.04";
+  const brand = await importText("stores", file, "--brand", "pets");
+  assert.equal(brand.code, 1);
+  assert.match(brand.output, /^--brand pets is not a brand.* outdoor, pet, sports-club\.\n$/);
+  const prefecture = await importText("stores", file, "--brand", "pet", "--prefecture", "48");
+  assert.match(prefecture.output, /^--prefecture 48 is not a prefecture.*\n$/);
+});

@@ -1,5 +1,4 @@
 import {
-  blame,
   field,
   formPage,
   heading,
@@ -10,9 +9,9 @@ import {
   table,
   wrong,
 } from "../../office/index.js";
-import { found } from "../../platform/errors.js";
+import { found, Refusal } from "../../platform/errors.js";
 import { stageImport } from "./checking.js";
-import { describeProblem } from "./problems.js";
+import { describeProblem, headingOf } from "./problems.js";
 import { progressOf, stoppedNote, summaryOf } from "./progress.js";
 import { confirmImport, findImport } from "./staging.js";
 
@@ -36,6 +35,27 @@ const PROBLEM_COLUMNS = [
     value: (problem) => say(describeProblem(problem, "en"), describeProblem(problem, "ja")),
   },
 ];
+
+const CHOOSE_BRAND = say(
+  " If the file has no brands, choose one below.",
+  "。ブランドは下の欄でも指定できます。",
+);
+
+/** Shows a file's refusal beside its field, with the columns named in the reader's language. */
+function blameTheFile(error) {
+  if (!(error instanceof Refusal)) throw error;
+  const { columns } = error.details;
+  const inWords = (language) => {
+    if (!columns) return error.messageIn(language);
+    const named = error.wording[language]({
+      columns: columns.map((name) => headingOf(name, language)),
+    });
+    return error.code === "missing_columns" && columns.includes("brand")
+      ? named + CHOOSE_BRAND[language]
+      : named;
+  };
+  throw wrong("file", say(inWords("en"), inWords("ja")));
+}
 
 const badRows = async (request, { bad, problems }) =>
   bad === 0
@@ -63,7 +83,7 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
     changesNothing: true,
     async submit(ctx, { file, ...given }) {
       return {
-        redirect: `${href}/${await stageImport(ctx, kind, file, given).catch(blame("file"))}`,
+        redirect: `${href}/${await stageImport(ctx, kind, file, given).catch(blameTheFile)}`,
       };
     },
   });
@@ -72,18 +92,16 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
     title: section.title,
     load: async (ctx, request) => ({ ...(await load(ctx, request)), request }),
     above: (ctx, staged) => [staged.state === "failed" && stoppedNote(staged), summaryOf(staged)],
-    fields: (ctx, { bad, count }) => (bad > 0 && count > 0 ? { skip: SKIP } : {}),
+    fields: (ctx, { bad }) => (bad > 0 ? { skip: SKIP } : {}),
     below: async (ctx, staged) => [
       ...(await badRows(staged.request, staged)),
-      staged.count > 0 && heading(say("The first good rows", "取り込む内容（先頭の行）")),
-      staged.count > 0 && table(sampleColumns, staged.sample),
+      heading(say("The first good rows", "取り込む内容（先頭の行）")),
+      table(sampleColumns, staged.sample),
     ],
     confirmation: null,
     button: say("Import", "取り込む"),
     cancel: () => href,
     async submit(ctx, { skip }, { record: { id, file_name, count, known, bad } }) {
-      if (count === 0)
-        throw wrong(null, say("The file has no good rows.", "取り込める行がありません。"));
       if (bad > 0 && !skip) {
         throw wrong(
           "skip",
@@ -100,7 +118,7 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
   });
 
   /** One address shows an import at every stage, and only a preview can be confirmed. */
-  const unlessUnderWay = (handle) => async (ctx, request, reply) => {
+  const ifConfirmable = (handle) => async (ctx, request, reply) => {
     const staged = await load(ctx, request);
     const progress = progressOf(ctx, staged, href);
     if (!progress) return handle(ctx, request, reply);
@@ -108,7 +126,7 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
     const blocks = [...progress.blocks, ...(await badRows(request, staged))];
     return show(reply, { ...progress, blocks });
   };
-  const stages = { GET: unlessUnderWay(preview.GET), POST: unlessUnderWay(preview.POST) };
+  const stages = { GET: ifConfirmable(preview.GET), POST: ifConfirmable(preview.POST) };
 
   return { ...section, path, pages: { "/": upload, "/:id": stages } };
 }

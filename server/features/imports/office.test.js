@@ -105,3 +105,29 @@ test("a check that is cut short says so, and asks for the file again", async () 
   assert.match(text, /cut short, and nothing was imported.*Upload it again/);
   assert.equal(headers.get("refresh"), null);
 });
+
+test("in Japanese, columns go by their Japanese headings", async () => {
+  const japanese = await signInAs(server, "admin", { "accept-language": "ja" });
+  const send = (text, more) =>
+    japanese.save("/office/import-stores", { file: new File([text], "list.csv"), ...more });
+  const missing = await japanese.submit("/office/import-stores", {
+    file: new File(["店舗名,住所,緯度"], "list.csv"),
+  });
+  assert.match(missing.text, /次の列がありません: 経度、ブランド。ブランドは下の欄でも/);
+  const { text } = await send("店舗名,住所,緯度,経度\n本店,高松市番町1,,134", {
+    brand: "pet",
+    prefecture: "37",
+  });
+  assert.match(text, /2 緯度: 空欄です/);
+});
+
+test("a file with no good row offers another upload, and cannot be confirmed", async () => {
+  const { location } = await upload(
+    "cards",
+    "card_number,pin,stripe_code,balance_yen,points\n1,,,,",
+  );
+  assert.match(
+    await confirm(location, { skip: "on" }),
+    /no rows that can be imported.*Upload it again.*2 card_number/,
+  );
+});

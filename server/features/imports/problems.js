@@ -42,8 +42,8 @@ const CAUSES = {
     ja: (name) => `「${name}」というブランドはありません。先に管理画面で追加してください`,
   },
   no_prefecture: {
-    en: "is not given, and the address does not start with one",
-    ja: "指定がなく、住所も都道府県名で始まっていません",
+    en: "is not given, and the address does not start with one; choose one for the whole file",
+    ja: "指定がなく、住所も都道府県名で始まっていません。アップロード時に都道府県を選んでください",
   },
   unknown_prefecture: {
     en: (name) => `"${name}" is not a prefecture's name or code (1 to 47)`,
@@ -59,8 +59,29 @@ export class Problem {
   }
 }
 
+const JAPANESE_HEADINGS = {
+  id: "店舗コード",
+  brand: "ブランド",
+  name: "店舗名",
+  prefecture: "都道府県",
+  city: "市区町村",
+  address: "住所",
+  lat: "緯度",
+  lng: "経度",
+  hours: "営業時間",
+  code_pay_accepted: "コード決済",
+  card_number: "カード番号",
+  pin: "PIN",
+  stripe_code: "磁気コード",
+  balance_yen: "残高",
+  points: "ポイント",
+};
+
+export const headingOf = (column, language) =>
+  language === "ja" ? JAPANESE_HEADINGS[column] : column;
+
 export function describeProblem({ column, cause, detail }, language) {
   const wording = CAUSES[cause][language];
   const sentence = typeof wording === "function" ? wording(detail) : wording;
-  return column ? `${column}: ${sentence}` : sentence;
+  return column ? `${headingOf(column, language)}: ${sentence}` : sentence;
 }

@@ -26,11 +26,12 @@ const ABANDONED = say(
   "確認が中断されました。何も取り込まれていません。ファイルをアップロードし直してください。",
 );
 
+const uploadAgain = (href) => links({ label: say("Upload it again", "アップロードし直す"), href });
+
 function whileChecking(ctx, staged, href) {
   const file = facts([FILE, staged.file_name]);
   if (isAbandoned(ctx, staged)) {
-    const again = links({ label: say("Upload it again", "アップロードし直す"), href });
-    return { blocks: [note(ABANDONED, "bad"), file, again] };
+    return { blocks: [note(ABANDONED, "bad"), file, uploadAgain(href)] };
   }
   const bar = barOf(say("Checking", "確認中"), staged.checked, staged.total);
   const next = say(
@@ -58,10 +59,17 @@ function whileWriting(staged, href) {
   };
 }
 
-/** The page of an import that is being checked, is being written or is done; otherwise nothing. */
+const NOTHING_GOOD = say(
+  "The file has no rows that can be imported.",
+  "このファイルには取り込める行がありません。",
+);
+
+/** The page of an import that has no preview to confirm just now; otherwise nothing. */
 export function progressOf(ctx, staged, href) {
   if (staged.state === "checking") return whileChecking(ctx, staged, href);
   if (staged.state === "confirmed") return whileWriting(staged, href);
+  if (staged.count === 0)
+    return { blocks: [note(NOTHING_GOOD, "bad"), summaryOf(staged), uploadAgain(href)] };
 }
 
 /** Above the preview of an import whose writing failed. */

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { OperatorError } from "../../platform/errors.js";
 import {
   allBrands,
   allStores,
@@ -73,12 +74,28 @@ function readPrefecture(cells, address, fallback) {
   return code;
 }
 
+/** A mistyped flag is told once, instead of on every row. */
+function checkFillIns({ brand, prefecture }, brands, brandIds) {
+  if (brand && !brandIds.has(foldText(brand))) {
+    const known = brands.map(({ id }) => id).join(", ") || "none yet";
+    throw new OperatorError(
+      `--brand ${brand} is not a brand. Brands are added in the back office; there are: ${known}.`,
+    );
+  }
+  if (prefecture && !prefectureCode(String(prefecture))) {
+    throw new OperatorError(
+      `--prefecture ${prefecture} is not a prefecture's name or code (1 to 47).`,
+    );
+  }
+}
+
 /** Stores, for `checkFile`. `brand` and `prefecture` fill in for what the file does not say. */
 export async function storeRows(ctx, { brand, prefecture }) {
   const brands = await allBrands(ctx);
   const brandIds = new Map(
     ["name", "id"].flatMap((field) => brands.map((known) => [foldText(known[field]), known.id])),
   );
+  checkFillIns({ brand, prefecture }, brands, brandIds);
   const stores = await allStores(ctx);
   const byId = new Map(stores.map((store) => [store.id, store]));
   const byIdentity = new Map(stores.map((store) => [identityOf(store), store]));

@@ -68,7 +68,7 @@ const above = () => [
   note(
     say(
       "A rank is held by earning its points within 90 days. Its rate is the loyalty points given for one app point. Changes apply at once.",
-      "ランクは直近90日間の獲得ポイントで決まります。交換レートは、アプリポイント1点と交換できる会員ポイントです。変更はすぐに反映されます。",
+      "ランクは直近90日間の獲得ポイントで決まります。交換レートは、1アプリポイントと交換できるカードのポイント数です。変更はすぐに反映されます。",
     ),
   ),
 ];

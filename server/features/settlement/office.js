@@ -16,8 +16,8 @@ import { refuse } from "../../platform/errors.js";
 import { settleDay } from "./report.js";
 
 const DAY = say("Day", "営業日");
-const OPENING = say("Opening balance outstanding", "期首未使用残高");
-const CLOSING = say("Closing balance outstanding", "期末未使用残高");
+const OPENING = say("Opening balance outstanding", "前日末の未使用残高");
+const CLOSING = say("Closing balance outstanding", "当日末の未使用残高");
 const ISSUED = say("Issued on new cards", "新規カードの初期残高");
 const TOTAL = say("Total", "合計");
 const TYPE = say("Type", "区分");
@@ -28,9 +28,9 @@ const typeOf = (seller) => (seller.store_id ? say("Store", "店舗") : say("Merc
 const AMOUNTS = [
   [say("Code payments", "コード払い"), (line) => line.code_payments],
   [say("Code refunds", "コード払い返金"), (line) => line.code_refunds],
-  [say("Through the scheme", "スキーム精算額"), (line) => line.code_payments - line.code_refunds],
-  [say("Plastic payments", "カード払い"), (line) => line.plastic_payments],
-  [say("Plastic refunds", "カード払い返金"), (line) => line.plastic_refunds],
+  [say("Through the scheme", "コード払い精算額"), (line) => line.code_payments - line.code_refunds],
+  [say("Plastic payments", "磁気カード払い"), (line) => line.plastic_payments],
+  [say("Plastic refunds", "磁気カード返金"), (line) => line.plastic_refunds],
   [say("Top-ups", "チャージ"), (line) => line.topups],
 ];
 
@@ -87,7 +87,7 @@ const download = csvPage(async (ctx, request) => {
     columns: [
       { label: DAY, value: () => day },
       { label: TYPE, value: (line) => line.type ?? typeOf(line) },
-      { label: say("Store id", "店舗ID"), value: (line) => line.store_id },
+      { label: say("Store ID", "店舗ID"), value: (line) => line.store_id },
       { label: NAME, value: (line) => line.name },
       ...AMOUNTS.map(([label, amountOf]) => ({
         label,

@@ -12,6 +12,7 @@ import {
 } from "../../office/index.js";
 import { fitsPattern } from "../../platform/paging.js";
 import { allBrands, saveBrand } from "./brands.js";
+import { foldText } from "./fold-text.js";
 import { brandInputSchema, storeIdSchema, storeInputSchema } from "./schemas.js";
 import { findStore, saveStores, withdrawStore } from "./stores.js";
 
@@ -35,6 +36,14 @@ const ifNew = (find, save) => async (ctx, values) => {
 };
 
 const findBrand = async (ctx, id) => (await allBrands(ctx)).find((brand) => brand.id === id);
+
+/** Spreadsheets may name a brand instead of giving its ID. */
+async function saveUniqueBrand(ctx, brand) {
+  const isNamesake = ({ id, name }) => id !== brand.id && foldText(name) === foldText(brand.name);
+  if (!(await allBrands(ctx)).some(isNamesake)) return saveBrand(ctx, brand);
+  throw wrong("name", say("Another brand has this name.", "同じ名称のブランドがあります。"));
+}
+
 const saveStore = (ctx, store) => saveStores(ctx, [store]);
 
 const brands = contentSection({
@@ -70,8 +79,8 @@ const brands = contentSection({
     }),
   }),
   find: findBrand,
-  create: ifNew(findBrand, saveBrand),
-  update: (ctx, { id }, values) => saveBrand(ctx, { ...values, id }),
+  create: ifNew(findBrand, saveUniqueBrand),
+  update: (ctx, { id }, values) => saveUniqueBrand(ctx, { ...values, id }),
 });
 
 const stores = contentSection({

@@ -36,7 +36,7 @@ const figure = (label, value) => ({ label, value, numeric: true });
 
 const LEDGER = [
   { label: say("Time", "日時"), value: (entry) => entry.occurred_at },
-  { label: say("Receipt", "取引番号"), value: (entry) => referenceOf(entry.id) },
+  { label: say("Receipt", "取引番号"), value: (entry) => referenceOf(entry.id), unbroken: true },
   { label: say("Kind", "種類"), value: (entry) => KINDS[entry.declined ? "declined" : entry.kind] },
   { label: say("Store", "店舗"), value: (entry) => entry.store_name },
   { label: say("By", "方法"), value: (entry) => CHANNELS[entry.channel] },

@@ -12,7 +12,7 @@ export const CARD = say("Card", "カード");
 export const MEMBER = say("Member", "会員");
 export const BALANCE = say("Balance", "残高");
 export const POINTS = say("Points", "ポイント");
-export const REGISTRATION = say("Card registration", "カード登録");
+export const REGISTRATION = say("Registration lock", "登録のロック");
 export const RELEASE = say("Release a lock or hold", "ロック・保留を解除");
 export const UNLINK = say("Unlink the card", "カードの登録を解除");
 export const NONE = say("None", "なし");
@@ -39,7 +39,7 @@ export function standingOf({ held, lock_until, failures }) {
     const time = inJapan(lock_until).toFormat("HH:mm");
     return say(`Locked until ${time}`, `${time}までロック中`);
   }
-  return say(`Open. Wrong tries: ${failures}`, `登録可能（入力の誤り ${failures}回）`);
+  return say(`None. Wrong tries: ${failures}`, `なし（入力の誤り ${failures}回）`);
 }
 
 /** The card whose number was typed into the field `name`. */

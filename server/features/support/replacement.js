@@ -40,6 +40,15 @@ const choose = formPage({
   },
   async submit(ctx, values, { record }) {
     const next = await typedCard(ctx, "card_number", values.card_number);
+    if (next.id === record.id) {
+      throw wrong(
+        "card_number",
+        say("This is the lost card's number.", "移行元と同じカード番号です。"),
+      );
+    }
+    if (next.frozen) {
+      throw wrong("card_number", say("This card is frozen.", "このカードは利用停止中です。"));
+    }
     return { redirect: `${cardPath(record)}/replace/${next.id}` };
   },
 });

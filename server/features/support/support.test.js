@@ -154,8 +154,13 @@ test("money moves to a card that a member has only if the lost one has none", as
   ];
   const path = await replacementPage(loser.card, other.card);
   assert.match((await desk.submit(path, BECAUSE)).text, /different members/);
-  const itself = await replacementPage(loser.card, loser.card);
-  assert.match((await desk.submit(itself, BECAUSE)).text, /must be a different card/);
+  const choose = ({ card_number }) => desk.submit(path.replace(/\/[^/]+$/, ""), { card_number });
+  assert.match((await choose(loser.card)).text, /the lost card's number/);
+  const spare = await api.make("cards");
+  const toSpare = await replacementPage(loser.card, spare);
+  await api.put(`/demo/cards/${spare.card_number}`, { frozen: true });
+  assert.match((await choose(spare)).text, /This card is frozen/);
+  assert.match((await desk.submit(toSpare, BECAUSE)).text, /a different card, and not frozen/);
   const { balance_yen, frozen } = await snapshotOf(loser);
   assert.deepEqual([balance_yen, frozen], [5000, false]);
 

@@ -93,7 +93,7 @@ export default contentSection({
   ],
   fields: async (ctx, survey) => ({
     title: field.text(TITLE),
-    closes_at: field.instant(CLOSES, { width: "half" }),
+    closes_at: field.instant(CLOSES, { earliest: !survey && ctx.clock.now(), width: "half" }),
     point_award: field.integer(POINTS, { initial: 10, width: "half" }),
     questions: questionEditor(survey && (await isAnswered(ctx, survey)) && survey.questions),
   }),

@@ -8,16 +8,15 @@ import {
   pagedTable,
   say,
   secret,
+  storePicker,
   wrong,
 } from "../../office/index.js";
 import { between, text } from "../../platform/schemas.js";
-import { findStore, storeIdSchema } from "../stores/index.js";
 import { findTerminal, issueTerminal, revokeTerminal, searchTerminals } from "./terminals.js";
 
 const HOME = "/office/terminals";
 const ISSUE = say("Issue a terminal key", "端末キーを発行");
 const GATEWAY = say("The scheme's gateway", "決済ゲートウェイ");
-const STORE_ID = say("Store id", "店舗ID");
 const LABEL = say("Name", "端末名");
 const OWNER = say("Belongs to", "設置先");
 
@@ -28,7 +27,7 @@ const targetOf = ({ id, store_id }) => `#${id} ${store_id ?? "gateway"}`;
 const columns = [
   { label: OWNER, value: ownerOf },
   { label: LABEL, value: (row) => `#${row.id} ${row.label}` },
-  { label: STORE_ID, value: (row) => row.store_id },
+  { label: say("Store ID", "店舗ID"), value: (row) => row.store_id },
   { label: say("Issued", "発行日時"), value: (row) => row.created_at },
   {
     label: say("Revoked", "失効日時"),
@@ -48,32 +47,29 @@ const list = page(async (ctx, request) => ({
   ],
 }));
 
-async function checkOwner(ctx, { store_id, scheme }) {
-  if (scheme === Boolean(store_id)) {
-    const text = say(
-      "Give a store id or tick the gateway, but not both.",
-      "店舗IDと決済ゲートウェイの、どちらか一方を指定してください。",
-    );
-    throw wrong("store_id", text);
-  }
-  if (store_id && !(await findStore(ctx, store_id))) {
-    throw wrong("store_id", say("No store has this id.", "この店舗IDは登録されていません。"));
-  }
+function checkOwner({ store_id, scheme }) {
+  if (scheme !== Boolean(store_id)) return;
+  throw wrong(
+    "store_id",
+    say(
+      "Choose a store or tick the gateway, but not both.",
+      "店舗と決済ゲートウェイの、どちらか一方を選んでください。",
+    ),
+  );
 }
 
 const issue = formPage({
   title: ISSUE,
   button: say("Issue", "発行する"),
   cancel: () => HOME,
-  fields: {
+  fields: async (ctx) => ({
     label: field.text(LABEL, {
       schema: text(1, 100),
       hint: say("Such as “Lane 3”.", "例：3番レジ"),
     }),
-    store_id: field.text(STORE_ID, {
+    store_id: await storePicker(ctx, say("Store", "店舗"), {
       optional: true,
-      schema: storeIdSchema,
-      hint: say("As on the Stores page.", "店舗ページに表示されているIDです。"),
+      none: say("No store", "店舗なし"),
     }),
     scheme: field.checkbox(GATEWAY, {
       hint: say(
@@ -81,9 +77,9 @@ const issue = formPage({
         "店舗ではなく、加盟店でのコード払いを取り次ぐ端末です。",
       ),
     }),
-  },
+  }),
   async submit(ctx, values) {
-    await checkOwner(ctx, values);
+    checkOwner(values);
     const { id, key } = await issueTerminal(ctx, values);
     const terminal = await findTerminal(ctx, id);
     const blocks = [
@@ -96,7 +92,7 @@ const issue = formPage({
 });
 
 const revoke = formPage({
-  title: say("Revoke a terminal key", "端末キーを失効"),
+  title: say("Revoke a terminal key", "端末キーの失効"),
   button: say("Revoke", "失効させる"),
   cancel: () => HOME,
   load: (ctx, request) => findTerminal(ctx, request.params.id),

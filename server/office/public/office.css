@@ -80,7 +80,7 @@
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(9.5rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(13rem, 1fr));
   gap: 0.75rem;
 }
 .tiles a,
@@ -96,6 +96,7 @@
   text-decoration: none;
 }
 .card,
+.note,
 .progress,
 .secret,
 article:has(> dl) {
@@ -116,6 +117,10 @@ article:has(> dl) {
 }
 .filter {
   align-items: end;
+}
+.filter > .actions,
+.filter .help {
+  margin-block: 0;
 }
 .card > .actions {
   margin: 0;
@@ -280,17 +285,25 @@ dd {
 }
 table {
   margin: 0;
+  font-size: 0.93rem;
+  overflow-wrap: break-word;
 }
-th,
-.time,
-.numeric {
+table :is(th, td) {
+  padding-inline: 0.55rem;
+}
+th {
+  vertical-align: bottom;
+  word-break: keep-all;
+}
+.unbroken,
+td.numeric {
   white-space: nowrap;
 }
 td {
-  min-width: 7rem;
+  min-width: 5.5rem;
   max-width: 26rem;
 }
-td:first-child:not(.time, .numeric) {
+td:first-child:not(.unbroken, .numeric) {
   min-width: 11rem;
 }
 .numeric {
@@ -299,7 +312,7 @@ td:first-child:not(.time, .numeric) {
   font-variant-numeric: tabular-nums;
 }
 
-@media (max-width: 50rem) {
+@media (max-width: 62rem) {
   .office {
     grid-template: "header" auto "menu" auto "main" 1fr / minmax(0, 1fr);
   }
@@ -316,6 +329,8 @@ td:first-child:not(.time, .numeric) {
     padding: 0.85rem 0.6rem;
     line-height: 1.4;
   }
+}
+@media (max-width: 44rem) {
   /* A wide table scrolls sideways inside its card instead of squeezing its text. */
   table:has(th:nth-child(4)) {
     width: max-content;

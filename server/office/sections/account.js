@@ -2,12 +2,12 @@ import { emailSchema } from "../../features/accounts/index.js";
 import { text } from "../../platform/schemas.js";
 import { cookieOptions, keepSession, SESSION_COOKIE } from "../cookies.js";
 import { asText } from "../fields.js";
-import { block, field, formPage, note, page, say, wrong } from "../index.js";
+import { block, brandOptions, field, formPage, note, page, say, wrong } from "../index.js";
 import { checkPassword, endSession, startSession } from "../sessions.js";
 import { setStaffPassword } from "../staff.js";
 
-const password = (label, autocomplete, minLength) =>
-  field.password(label, { autocomplete, schema: text(minLength, 128) });
+const password = (label, autocomplete, minLength, hint) =>
+  field.password(label, { autocomplete, hint, schema: text(minLength, 128) });
 
 const signIn = formPage({
   title: say("Sign in", "ログイン"),
@@ -46,11 +46,21 @@ const signOut = {
 const changePassword = formPage({
   title: say("Change my password", "自分のパスワードを変更"),
   above: () => [
-    note(say("Your other browsers will be signed out.", "ほかのブラウザーはログアウトされます。")),
+    note(
+      say(
+        "Your other browsers will be signed out.",
+        "変更すると、ほかのブラウザーからはログアウトされます。",
+      ),
+    ),
   ],
   fields: {
     current: password(say("Current password", "現在のパスワード"), "current-password", 1),
-    password: password(say("New password", "新しいパスワード"), "new-password", 12),
+    password: password(
+      say("New password", "新しいパスワード"),
+      "new-password",
+      12,
+      say("At least 12 characters.", "12文字以上"),
+    ),
     again: password(say("New password again", "新しいパスワード（確認）"), "new-password", 1),
   },
   // Before the transaction, whose rollback would give a wrong guess back.
@@ -69,6 +79,18 @@ const changePassword = formPage({
   },
 });
 
+const FIRST_STEPS = say(
+  "Nothing is set up yet. Add a brand, add or import its stores, import the cards, and issue a key for each terminal.",
+  "初期設定がまだです。ブランドの追加、店舗の追加または取り込み、カードの取り込み、端末キーの発行の順に進めてください。",
+);
+
+const start = page(async (ctx) => ({
+  blocks: [
+    (await brandOptions(ctx)).length === 0 && note(FIRST_STEPS, "warning"),
+    block("office/views/start"),
+  ],
+}));
+
 export default [
   { path: "/sign-in", role: "guest", pages: { "/": signIn } },
   {
@@ -76,7 +98,7 @@ export default [
     role: "staff",
     title: say("Back office", "管理画面"),
     pages: {
-      "/": page(() => ({ blocks: [block("office/views/start")] })),
+      "/": start,
       "/password": changePassword,
       "/sign-out": signOut,
     },

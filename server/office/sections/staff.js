@@ -10,6 +10,7 @@ import {
   updateStaff,
 } from "../staff.js";
 
+const HOME = "/office/staff";
 const EMAIL = say("E-mail", "メールアドレス");
 const ROLE = say("Role", "権限");
 const DISABLED = say("Disabled", "無効");
@@ -29,16 +30,16 @@ const passwordPage = (email, password) => ({
   blocks: [
     facts([EMAIL, email]),
     secret(say("Password", "パスワード"), password),
-    links({ label: say("Back to the list", "一覧へ戻る"), href: "/office/staff" }),
+    links({ label: say("Back to the list", "一覧へ戻る"), href: HOME }),
   ],
 });
 
 const list = page(async ({ db }, request) => ({
   blocks: [
-    links({ label: ADD_STAFF, href: "/office/staff/new" }),
+    links({ label: ADD_STAFF, href: `${HOME}/new` }),
     await pagedTable(request, {
       columns: [
-        { label: EMAIL, value: (row) => row.email, href: (row) => `/office/staff/${row.id}` },
+        { label: EMAIL, value: (row) => row.email, href: (row) => `${HOME}/${row.id}` },
         { label: ROLE, value: (row) => ROLES[row.role] },
         {
           label: say("State", "状態"),
@@ -58,6 +59,7 @@ const list = page(async ({ db }, request) => ({
 
 const add = formPage({
   title: ADD_STAFF,
+  cancel: () => HOME,
   fields: {
     email: field.email(EMAIL, {
       schema: emailSchema,
@@ -73,7 +75,8 @@ const add = formPage({
 });
 
 const edit = formPage({
-  title: say("Change a staff member", "スタッフを変更"),
+  title: say("Change a staff member", "スタッフを編集"),
+  cancel: () => HOME,
   load,
   above: (ctx, staff) => [facts([EMAIL, staff.email])],
   fields: {
@@ -85,13 +88,13 @@ const edit = formPage({
       ),
     }),
   },
-  below: (ctx, { id }) => [links({ label: RESET, href: `/office/staff/${id}/password` })],
+  below: (ctx, { id }) => [links({ label: RESET, href: `${HOME}/${id}/password` })],
   async submit(ctx, values, { record, staff }) {
     await updateStaff(ctx, record.id, values);
     return {
       target: record.email,
       detail: values.role + (values.disabled ? ", disabled" : ""),
-      redirect: record.id === staff.id ? "/office/" : "/office/staff",
+      redirect: record.id === staff.id ? "/office/" : HOME,
     };
   },
 });
@@ -100,7 +103,7 @@ const reset = formPage({
   title: RESET,
   button: say("Make a new password", "再発行する"),
   load,
-  cancel: ({ id }) => `/office/staff/${id}`,
+  cancel: ({ id }) => `${HOME}/${id}`,
   above: (ctx, staff) => [
     facts([EMAIL, staff.email]),
     note(

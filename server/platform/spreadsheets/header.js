@@ -33,5 +33,5 @@ export function checkHeader({ headings, found }, required) {
   const columns = required.filter((name) => !found.some(({ column }) => column === name));
   if (columns.length > 0) throw refuseSheet.missing_columns({ columns });
   const doubled = found.find(({ heading, index }) => headings.lastIndexOf(heading) !== index);
-  if (doubled) throw refuseSheet.doubled_column({ column: doubled.column });
+  if (doubled) throw refuseSheet.doubled_column({ columns: [doubled.column] });
 }

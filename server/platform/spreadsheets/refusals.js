@@ -27,8 +27,8 @@ export const refuseSheet = defineRefusals({
   },
   doubled_column: {
     status: 422,
-    en: ({ column }) => `Two columns are headed as ${column}. Remove or rename one.`,
-    ja: ({ column }) =>
-      `${column} の列が2つあります。どちらかを削除するか、見出しを変更してください。`,
+    en: ({ columns }) => `Two columns are headed as ${columns}. Remove or rename one.`,
+    ja: ({ columns }) =>
+      `「${columns}」の列が2つあります。どちらかを削除するか、見出しを変更してください。`,
   },
 });
