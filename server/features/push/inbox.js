@@ -28,13 +28,19 @@ export const listInbox = (ctx, userId, cursor) =>
 export const listSentPushes = (ctx, userId, cursor) =>
   listPushes(ctx, "user_id = coalesce($1, user_id) and sent_at is not null", userId, cursor);
 
+/** In ranges of ids, since asking for "the oldest" again would pass over all that had just gone. */
 export async function purgePushes({ db, clock }) {
-  let deleted;
-  do {
-    deleted = await db.run(
-      `delete from pushes where id = any (array(
-         select id from pushes where created_at < $1 order by created_at limit ${PURGE_BATCH}))`,
-      [clock.after(-KEPT_FOR)],
+  const before = clock.after(-KEPT_FOR);
+  const { first, last } = await db.one(
+    `select min(id) as first, max(id) as last
+       from (select id from pushes where created_at < $1 offset 0) old`,
+    [before],
+  );
+  for (let from = first; from !== null && from <= last; from += PURGE_BATCH) {
+    // A subtraction, so that the planner cannot walk the index of dates for every range.
+    await db.run(
+      "delete from pushes where id >= $1 and id < $2 and $3::timestamptz - created_at > interval '0'",
+      [from, from + PURGE_BATCH, before],
     );
-  } while (deleted === PURGE_BATCH);
+  }
 }
