@@ -71,15 +71,14 @@ function readChoice(typed, { options }) {
   return chosen[0];
 }
 
-function readFiles(uploads, { megabytes, multiple }) {
-  const size = uploads.reduce((sum, upload) => sum + upload.size, 0);
+function readFile([upload], { megabytes }) {
   refuseUnless(
-    size <= megabytes * MEGABYTE && uploads.every(({ bytes }) => bytes),
+    upload.size <= megabytes * MEGABYTE && upload.bytes,
     `Upload at most ${megabytes} MB.`,
     `${megabytes}MB以下のファイルを選んでください。`,
   );
-  refuseUnless(size > 0, "This file is empty.", "ファイルが空です。");
-  return multiple ? uploads : uploads[0];
+  refuseUnless(upload.size > 0, "This file is empty.", "ファイルが空です。");
+  return upload;
 }
 
 /**
@@ -141,12 +140,12 @@ export const field = {
     write: (values) => (values ?? []).map(String),
     blank: [],
   }),
-  /** Reads as `{name, bytes}`, or a list with `multiple`. Takes `megabytes` (up to 50), `accept`. */
+  /** Reads as `{name, bytes}`. Takes `megabytes` (up to 50) and `accept`. */
   file: drawnAs("input", {
     type: "file",
     megabytes: 30,
     take: (sent) => asList(sent).filter((item) => item instanceof Upload),
-    read: readFiles,
+    read: readFile,
     write: () => [],
   }),
 };

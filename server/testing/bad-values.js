@@ -1,6 +1,6 @@
 const UUID = "00000000-0000-4000-8000-000000000000";
 
-export const BAD_TEXTS = [
+const BAD_TEXTS = [
   ...["", " ", "a\0b", "\0@example.com", "\ud800", "a\udfff@example.com", "%", "\\", "'\"; --"],
   ...["__proto__", "constructor", "<script>alert(1)</script>", "１２３", "ﷺ".repeat(60)],
   ...["0000-00", "1000-01", "2999-12", "0000-01-01", "9999-12-31", "2027-02-30"],

@@ -1,3 +1,5 @@
+import { grouped } from "../../office/index.js";
+
 /** Why a row cannot be imported. No wording repeats a card number, PIN or stripe code. */
 const CAUSES = {
   blank: { en: "is blank", ja: "空欄です" },
@@ -28,8 +30,8 @@ const CAUSES = {
     ja: "4〜64文字の半角英数字・記号で入力してください",
   },
   whole_number: {
-    en: (most) => `must be a whole number from 0 to ${most.toLocaleString("en")}`,
-    ja: (most) => `0〜${most.toLocaleString("en")}の整数で入力してください`,
+    en: (most) => `must be a whole number from 0 to ${grouped(most)}`,
+    ja: (most) => `0〜${grouped(most)}の整数で入力してください`,
   },
   degrees: {
     en: "must be in decimal degrees, such as 35.681",

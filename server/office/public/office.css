@@ -122,7 +122,7 @@ article:has(> dl) {
 .filter .help {
   margin-block: 0;
 }
-.card > .actions {
+.card > :is(.actions, .note) {
   margin: 0;
 }
 .actions button,
