@@ -1,4 +1,5 @@
 import { useCallback, useEffect } from "react";
+import { afterPaint } from "../utils/afterPaint";
 import { createStore } from "../utils/createStore";
 import { entryOf, fetchEntry, readRound, restoreEntry } from "./readCache";
 import { useIsOnScreen } from "./useIsOnScreen";
@@ -29,7 +30,10 @@ export function useRead(read) {
 
   useEffect(() => {
     if (!entry || !isOnScreen) return;
-    if (!entry.state.get().isFetching || entry.round !== round) fetchEntry(entry);
+    // What the phone already has is drawn first.
+    return afterPaint(() => {
+      if (!entry.state.get().isFetching || entry.round !== round) fetchEntry(entry);
+    });
   }, [entry, isOnScreen, round]);
 
   const shouldRetry = isOnScreen && !state.isFetching && state.error && !(state.error.status < 500);

@@ -1,7 +1,10 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { Platform } from "react-native";
 
 // Deep paths, because the packages' roots would bundle every weight.
 export const fontFiles = {
+  // With the rest, so that icons are in the first frame and need no second render.
+  ...Ionicons.font,
   Poppins400: require("@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf"),
   Poppins600: require("@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf"),
   Poppins700: require("@expo-google-fonts/poppins/700Bold/Poppins_700Bold.ttf"),
