@@ -1,11 +1,12 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, space } from "../theme";
 import Icon from "./Icon";
 import Txt from "./Txt";
+import { useIsShort } from "./useIsShort";
 
 /** Makes a violet bar a tall head, with a padlock, while something is locked. */
 export default function LockHead({ title }) {
-  const isShort = useWindowDimensions().height < 640;
+  const isShort = useIsShort();
   return (
     <View style={[styles.head, { paddingVertical: isShort ? space.gap : 44 }]}>
       <View style={styles.ring}>

@@ -11,7 +11,7 @@ import { useWrite } from "../../hooks/useWrite";
 import { useGoBack } from "../../navigation/useGoBack";
 import words from "../../strings/account";
 import common from "../../strings/common";
-import { toHalfWidth } from "../../utils/numbers";
+import { digitsIn } from "../../utils/cardNumber";
 import { useEmailField } from "./useEmailField";
 
 /** Takes the mailed code. A link opens here too, and signs in only on the phone that asked for it. */
@@ -40,9 +40,22 @@ export default function MailCodeScreen({ route }) {
     addressAskedFor().then((address) => openLink(address));
   }, [token]);
 
+  function changeCode(text) {
+    setTyped(text);
+    setCodeError(undefined);
+    signIn.clearError();
+  }
+
+  function sendAgain() {
+    // A new mail ends the earlier code, and what was said of it.
+    changeCode("");
+    resend.run().then(setResent);
+  }
+
   function submit() {
+    setResent(false);
     const address = askedFor ?? email.check();
-    const code = toHalfWidth(typed).replace(/\D/g, "");
+    const code = digitsIn(typed);
     setCodeError(code.length === 8 ? undefined : words.codeInvalid);
     if (address && code.length === 8) signIn.run({ email: address, code });
   }
@@ -59,7 +72,7 @@ export default function MailCodeScreen({ route }) {
         <Field
           label={words.code}
           value={typed}
-          onChangeText={setTyped}
+          onChangeText={changeCode}
           error={codeError}
           inputMode="numeric"
           autoComplete="one-time-code"
@@ -69,12 +82,7 @@ export default function MailCodeScreen({ route }) {
         <Banner tint="good" message={wasResent && words.sentAgain} />
       </Card>
       {askedFor ? (
-        <Button
-          look="link"
-          label={words.sendAgain}
-          isBusy={resend.isBusy}
-          onPress={() => resend.run().then(setResent)}
-        />
+        <Button look="link" label={words.sendAgain} isBusy={resend.isBusy} onPress={sendAgain} />
       ) : null}
     </Page>
   );

@@ -52,7 +52,10 @@ export default function PasswordScreen() {
         <SecretField
           label={words.newPassword}
           value={password}
-          onChangeText={setPassword}
+          onChangeText={(text) => {
+            setPassword(text);
+            setLengthError(undefined);
+          }}
           error={lengthError}
           hint={words.passwordRule}
           autoComplete="new-password"

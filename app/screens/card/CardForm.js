@@ -20,7 +20,8 @@ function messageOf({ message, details: { support_contact: contact } }) {
 export default function CardForm({ number, onNumber, registration, onScan }) {
   const { isBusy, error, clearError, retry } = registration;
   const [pin, setPin] = useState("");
-  const [wasChecked, setChecked] = useState(false);
+  // The field at which Register stopped. It is not scolded while it is being put right.
+  const [checked, setChecked] = useState(null);
   const numberInput = useRef(null);
   const pinInput = useRef(null);
   const scroll = useRef(null);
@@ -35,6 +36,7 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
   }, [showEnd]);
   useEffect(() => {
     if (error) requestAnimationFrame(showEnd);
+    if (error?.details.attempts_left) pinInput.current.focus();
   }, [error, showEnd]);
 
   useScannedNumber((scanned) => {
@@ -45,16 +47,25 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
 
   function changeNumber(digits) {
     onNumber(digits);
-    if (digits !== number) clearError();
+    if (digits === number) return;
+    setChecked(null);
+    clearError();
+  }
+
+  function changePin(digits) {
+    setPin(digits);
+    setChecked(null);
   }
 
   async function submit() {
     if (isBusy) return;
     const [hasNumber, hasPin] = [number.length === CARD_DIGITS, pin.length === PIN_DIGITS];
-    setChecked(!hasNumber || !hasPin);
-    if (!hasNumber) numberInput.current.focus();
-    else if (!hasPin) pinInput.current.focus();
-    else if (!(await registration.submit({ card_number: number, pin }))) setPin("");
+    if (!hasNumber || !hasPin) {
+      setChecked(hasNumber ? "pin" : "number");
+      (hasNumber ? pinInput : numberInput).current.focus();
+    } else if (!(await registration.submit({ card_number: number, pin }))) {
+      setPin("");
+    }
   }
 
   const [label, onPress] = retry && !pin ? [common.tryAgain, retry] : [words.register, submit];
@@ -69,7 +80,7 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
         <NumberField
           ref={numberInput}
           digits={number}
-          wasChecked={wasChecked}
+          wasChecked={checked === "number"}
           onDigits={changeNumber}
           onFilled={() => pinInput.current.focus()}
         />
@@ -77,8 +88,8 @@ export default function CardForm({ number, onNumber, registration, onScan }) {
         <PinBoxes
           ref={pinInput}
           pin={pin}
-          wasChecked={wasChecked}
-          onPin={setPin}
+          wasChecked={checked === "pin"}
+          onPin={changePin}
           onFocus={showEnd}
           onSubmit={submit}
         />

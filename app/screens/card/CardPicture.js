@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Icon from "../../components/Icon";
 import Txt from "../../components/Txt";
+import { useIsShort } from "../../components/useIsShort";
 import Violet from "../../components/Violet";
 import common from "../../strings/common";
 import words from "../../strings/registration";
@@ -11,11 +12,13 @@ const PLACES = Array.from({ length: CARD_DIGITS }, (_, place) => place);
 
 /** The plastic card, filling in as its number is typed. Each digit has a place, so none shifts. */
 export default function CardPicture({ number }) {
+  // On a short phone the whole card would push the PIN out of view.
+  const isShort = useIsShort();
   return (
-    <Violet style={styles.card}>
-      <View aria-hidden style={styles.top}>
+    <Violet style={[styles.card, isShort && styles.strip]}>
+      <View aria-hidden style={[styles.top, isShort && styles.gone]}>
         <Txt kind="strong" tone="onViolet" style={styles.name}>
-          {common.memberCard}
+          {common.plasticCard}
         </Txt>
         <Icon name="card-outline" size={24} color={colors.onViolet} />
       </View>
@@ -50,6 +53,8 @@ const styles = StyleSheet.create({
     padding: 20,
     borderRadius: radii.card,
   },
+  strip: { minHeight: 0, paddingVertical: space.gap },
+  gone: { display: "none" },
   top: { flexDirection: "row", alignItems: "center" },
   name: { flex: 1, textTransform: "uppercase" },
   number: { flexDirection: "row", maxWidth: 270, marginBottom: 2 },

@@ -37,7 +37,7 @@ export default function CardSettings() {
   const lastDigits = (snapshot?.card_number_masked ?? memberCard?.card_number)?.slice(-4);
   return (
     <>
-      <RowGroup title={common.memberCard}>
+      <RowGroup title={common.plasticCard}>
         {isLinked ? (
           <Row
             icon="unlink-outline"

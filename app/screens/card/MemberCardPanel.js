@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Banner from "../../components/Banner";
 import Barcode from "../../components/Barcode";
 import Card from "../../components/Card";
@@ -6,6 +6,7 @@ import Facts from "../../components/Facts";
 import PageBody from "../../components/PageBody";
 import ReadStatus from "../../components/ReadStatus";
 import Txt from "../../components/Txt";
+import { useIsShort } from "../../components/useIsShort";
 import { useSession } from "../../hooks/session";
 import { useCard } from "../../hooks/useCard";
 import { usePreference } from "../../hooks/usePreference";
@@ -22,7 +23,7 @@ export default function MemberCardPanel() {
   const card = useCard();
   const { memberCard, snapshot, home } = card;
   const { memberCardError } = useSession();
-  const isShort = useWindowDimensions().height < 640;
+  const isShort = useIsShort();
   useStayAwake();
 
   if (!memberCard) {

@@ -63,6 +63,22 @@ test("too few or too many digits are explained and cost no attempt", async () =>
   await screen.findByText(/4 tries left/);
 });
 
+test("a complaint goes as soon as its field is typed in, and a wrong PIN asks for the next", async () => {
+  await press("Register");
+  await type("Card number", "2900");
+  expect(screen.queryByText(/16 digits|4 digits/)).toBeNull();
+  await submitCard({ ...card, pin: "" });
+  screen.getByText("The PIN has 4 digits.");
+  await type("PIN", "0");
+  expect(screen.queryByText(/4 digits/)).toBeNull();
+
+  TextInput.prototype.focus.mockClear();
+  await type("PIN", "0000");
+  await press("Register");
+  await screen.findByText(/4 tries left/);
+  expect(lastFocused()).toBe("PIN");
+});
+
 test("the PIN is masked and tidied, and one that is too long is not cut to fit", async () => {
   expect(screen.getByLabelText("PIN").props.secureTextEntry).toBe(true);
   await type("PIN", "73915");

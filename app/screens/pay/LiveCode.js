@@ -8,6 +8,7 @@ import PageBody from "../../components/PageBody";
 import QrCode from "../../components/QrCode";
 import Rail from "../../components/Rail";
 import Txt from "../../components/Txt";
+import { useIsShort } from "../../components/useIsShort";
 import { feelRefusal } from "../../device/haptics";
 import { usePreference } from "../../hooks/usePreference";
 import common from "../../strings/common";
@@ -21,7 +22,7 @@ const SNUG = { bars: 64, qr: 146, gap: space.tight, top: space.gap };
 
 function useSizes() {
   const { height } = useWindowDimensions();
-  if (height < 640) return SNUG;
+  if (useIsShort()) return SNUG;
   if (height < 720) return MIDDLING;
   return height < 800 ? { ...MIDDLING, qr: ROOMY.qr } : ROOMY;
 }

@@ -1,11 +1,12 @@
 import { useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
 import Facts from "../../components/Facts";
 import Icon from "../../components/Icon";
 import PageBody from "../../components/PageBody";
 import Txt from "../../components/Txt";
+import { useIsShort } from "../../components/useIsShort";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { feelSuccess } from "../../device/haptics";
 import { useGoBack } from "../../navigation/useGoBack";
@@ -18,7 +19,7 @@ import { yen } from "../../utils/numbers";
 export default function Receipt({ pay: { receipt, send } }) {
   const { payment, isEarlier } = receipt;
   const close = useGoBack();
-  const isShort = useWindowDimensions().height < 640;
+  const isShort = useIsShort();
   const amount = yen(-payment.amount_yen);
   useAnnouncement(words.spokenReceipt(amount, payment.store_name));
   useEffect(() => {

@@ -15,6 +15,12 @@ export default function FriendCodeForm({ referral }) {
   const [isApplied, setApplied] = useState(false);
   const apply = useWrite(postReferral);
 
+  function change(text) {
+    setTyped(text);
+    setMissing(false);
+    apply.clearError();
+  }
+
   async function submit() {
     setMissing(!typed.trim());
     if (typed.trim() && (await apply.run(typed))) setApplied(true);
@@ -28,7 +34,7 @@ export default function FriendCodeForm({ referral }) {
       <Field
         label={words.friendCode}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={change}
         onSubmitEditing={submit}
         maxLength={100}
         autoCapitalize="characters"
