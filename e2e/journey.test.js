@@ -105,7 +105,7 @@ test("a row on a list's later page shows a change after going back to it", async
   while (!(await oldest.isVisible()))
     await page.mouse.wheel(0, 600).then(() => page.waitForTimeout(100));
   await oldest.filter({ hasText: "+7 points" }).click();
-  await text(page, /7 points/).waitFor();
+  await text(page, "You earned 7 app points.").waitFor();
   await button(page, "Back").click();
   await oldest.filter({ hasNotText: "+7 points" }).waitFor();
 });

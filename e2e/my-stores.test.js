@@ -62,7 +62,7 @@ test("Acceptance check 5: My-store award once", async () => {
   const events = async () =>
     (await member.api.get("/v1/points/events")).body.items.map((e) => [e.source, e.amount]);
   await turn(page, true);
-  await text(page, "Saved. You earned 1 point.").waitFor();
+  await text(page, "You earned 1 app point.").waitFor();
   assert.deepEqual(await events(), [["my_store", 1]]);
 
   await turn(page, false);

@@ -18,7 +18,7 @@ test("Acceptance check 6: News award once", async () => {
   await tab(page, "News").click();
   await text(page, /\+4 points$/).waitFor();
   await button(page, notice.title).click();
-  await text(page, "You earned 4 points for reading this.").waitFor();
+  await text(page, "You earned 4 app points.").waitFor();
   await button(page, "Back").click();
   await button(page, notice.title).waitFor();
   await text(page, /\+4 points$/).waitFor({ state: "hidden" });
@@ -39,7 +39,7 @@ test("an award that fails is shown, and is earned on a second try", async () => 
   await text(page, /not confirmed yet/).waitFor();
   await api.put("/demo/faults", {});
   await button(page, "Try again").click();
-  await text(page, "You earned 2 points for reading this.").waitFor();
+  await text(page, "You earned 2 app points.").waitFor();
   assert.deepEqual(await eventsOf(member), [["news_read", 2]]);
 });
 

@@ -43,7 +43,7 @@ test("a survey asks for what is required, takes each kind of answer and awards",
   await choose(page, "radio", "Daily");
   await choose(page, "radio", "Weekly");
   await button(page, "Submit").click();
-  await text(page, "You earned 10 points.").waitFor();
+  await text(page, "You earned 10 app points.").waitFor();
   await button(page, "Done").click();
   await text(page, "Answered").waitFor();
   assert.deepEqual(await responsesTo(survey), ["Weekly|Fish\nTea|もっと魚を 🐟"]);

@@ -30,7 +30,7 @@ export async function askOwner() {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "missing";
     const { success, error } = await duringPrompt(() =>
       authenticateAsync({
-        promptMessage: words.promptTitle,
+        promptMessage: words.prompt,
         cancelLabel: common.cancel,
         requireConfirmation: false,
       }),

@@ -19,6 +19,7 @@ export default function Gate({ needs, title, children }) {
         reason={words.signInReason}
         action={words.signIn}
         opens="SignIn"
+        other={{ label: words.createAccount, opens: "SignUp" }}
       />
     );
   }
@@ -47,12 +48,19 @@ function CardGate({ title, children }) {
   );
 }
 
-function Prompt({ title, icon, heading, reason, action, opens }) {
+function Prompt({ title, icon, heading, reason, action, opens, other }) {
   const navigation = useNavigation();
   return (
     <Page title={title}>
       <EmptyState icon={icon} title={heading} message={reason}>
         <Button label={action} onPress={() => navigation.navigate(opens)} />
+        {other ? (
+          <Button
+            look="outline"
+            label={other.label}
+            onPress={() => navigation.navigate(other.opens)}
+          />
+        ) : null}
       </EmptyState>
     </Page>
   );

@@ -17,7 +17,7 @@ export default inLanguage({
     noPastMessage: "Coupons move here once they are used or have expired.",
   },
   ja: {
-    active: "利用できる",
+    active: "利用可能",
     used: "使用済み・期限切れ",
     howTo:
       "お買い物の前に「使う」をタップ。レジで会員証か支払いコードを読み取ると、自動で適用されます。",

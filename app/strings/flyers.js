@@ -29,7 +29,7 @@ export default inLanguage({
     openPdf: "元のPDFを開く",
     pdfFailed: "PDFを開けませんでした。",
     pageFailed: "ページを表示できません",
-    goneTitle: "このチラシは表示できません",
+    goneTitle: "チラシを表示できません",
     goneMessage: "掲載が終了しました。最新のチラシは店舗のページでご覧いただけます。",
     findStore: "店舗を探す",
     dismiss: "通知を閉じる",

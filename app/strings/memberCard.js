@@ -15,7 +15,7 @@ export default inLanguage({
     barcode: "会員バーコード",
     number: (spoken) => `カード番号 ${spoken}`,
     couponsReady: "セット済みクーポン",
-    outOfDate: (time) => `${time}時点の数値のため、最新でない可能性があります。`,
+    outOfDate: (time) => `${time}時点の情報のため、最新でない可能性があります。`,
     offline: "オフラインでも会員証は使えます。",
     frozen: (contact) =>
       `このカードは利用停止中です。${contact ?? "店舗のサービスカウンター"}までお問い合わせください。`,

@@ -1,4 +1,3 @@
-import common from "./common";
 import { inLanguage } from "./inLanguage";
 
 export default inLanguage({
@@ -8,17 +7,15 @@ export default inLanguage({
     emptyMessage: "Offers, campaigns and events will appear here.",
     goneTitle: "This notice is no longer available",
     goneMessage: "The latest ones are under News.",
-    earned: (count) => `You earned ${common.pointCount(count)} for reading this.`,
     notEarned: (cause) => `Your points for reading this are not confirmed yet. ${cause}`,
     signInToEarn: "Sign in to earn points for reading",
   },
   ja: {
     unread: "未読",
-    emptyTitle: "お知らせはまだありません",
+    emptyTitle: "お知らせはありません",
     emptyMessage: "おすすめ商品やキャンペーン、イベントの情報をお届けします。",
-    goneTitle: "このお知らせは掲載を終了しました",
+    goneTitle: "掲載は終了しました",
     goneMessage: "最新の情報はお知らせ一覧をご覧ください。",
-    earned: (count) => `${common.pointCount(count)}を獲得しました。`,
     notEarned: (cause) => `ポイントの獲得をまだ確認できていません。${cause}`,
     signInToEarn: "ログインしてポイントをためる",
   },

@@ -2,7 +2,7 @@ import { inLanguage } from "./inLanguage";
 
 export default inLanguage({
   en: {
-    promptTitle: "Unlock to show your pay code",
+    prompt: "Unlock to show your pay code",
     lockedTitle: "Unlock to pay",
     lockReason: "Use your passcode, face or fingerprint, so that only you can spend your balance.",
     lockRefusals: {
@@ -53,7 +53,7 @@ export default inLanguage({
     },
   },
   ja: {
-    promptTitle: "支払いコードを表示するには認証してください",
+    prompt: "支払いコードを表示するには認証してください",
     lockedTitle: "認証してお支払い",
     lockReason: "残高を守るため、パスコード・顔・指紋のいずれかでご本人であることを確認します。",
     lockRefusals: {
@@ -73,11 +73,11 @@ export default inLanguage({
     digits: (spoken) => `支払いコード ${spoken}`,
     newCodeIn: "コード更新まで",
     spokenCountdown: (minutes, seconds) => `コード更新まで${minutes}分${seconds}秒`,
-    notEverywhere: "一部の店舗・レジではコード決済を使えません。",
+    notEverywhere: "一部の店舗・レジではご利用いただけません。",
     noScreenshots: "この画面の撮影や共有はしないでください。",
     captured: "スクリーンショットを検知したため、コードを更新しました。",
     declined: ({ asked, short }) =>
-      `${asked}のお支払いに残高が${short}不足しています。グループ店舗のレジでチャージするか、金額を減らしてください。`,
+      `残高が${short}不足しています（お会計${asked}）。レジでチャージするか、金額を減らしてください。`,
     paid: "支払い完了",
     spokenReceipt: (amount, store) => `${store}で${amount}を支払いました`,
     earlier: "前回のコードでのお支払いです。",

@@ -77,10 +77,10 @@ export default inLanguage({
     pinLength: "PINは4桁の数字です。",
     support: (contact) => `サポート窓口：${contact}`,
 
-    lockedTitle: "登録をロックしています",
+    lockedTitle: "登録がロックされました",
     lockedReason: {
-      account: "番号またはPINが5回違いました。",
-      number: "このカード番号でPINの誤りが5回ありました。",
+      account: "カード番号またはPINの入力を5回間違えました。",
+      number: "このカード番号で、PINが5回誤って入力されました。",
     },
     unlocksAt: (time) => `${time}に解除されます`,
     minutesLeft: (minutes) => `あと${minutes}分`,
@@ -97,16 +97,16 @@ export default inLanguage({
     scanTitle: "カード読み取り",
     typeInstead: "番号を入力する",
     torch: "ライト",
-    aimTitle: "バーコードを枠の中に",
+    aimTitle: "バーコードを枠に合わせる",
     aimHelp: "バーコードはカードの裏面にあります。光の反射を避け、15cmほど離してください。",
-    notMemberCard: "会員カードではありません。",
+    notMemberCard: "会員カードのバーコードではありません。",
     allowCamera: "カメラを許可する",
     proceed: "次へ",
     camera: {
       undetermined: {
         title: "カメラでかんたん入力",
         message:
-          "カード裏面のバーコードをカメラで読み取ります。画像は保存も送信もしません。次の画面でカメラの使用を確認します。",
+          "カード裏面のバーコードをカメラで読み取ります。画像は保存も送信もしません。次の画面でカメラの使用を許可してください。",
       },
       denied: {
         title: "カメラの許可が必要です",

@@ -1,4 +1,3 @@
-import common from "./common";
 import { inLanguage } from "./inLanguage";
 
 export default inLanguage({
@@ -44,7 +43,6 @@ export default inLanguage({
     needsSignIn: "Sign in and register your member card to save stores.",
     needsCard: "Register your member card to save stores.",
     brandIsFull: "You have already saved 3 stores of this brand. Remove one to save this.",
-    earned: (points) => `Saved. You earned ${common.pointCount(points)}.`,
     notChangedTitle: "My stores did not change",
     noneSavedTitle: "No stores saved yet",
     noneSavedMessage: "Save up to 3 stores of each brand to see their flyers on Home.",
@@ -72,8 +70,8 @@ export default inLanguage({
     deniedMessage: "このアプリに位置情報の利用を許可するか、都道府県からお探しください。",
     notFoundTitle: "現在地を取得できません",
     notFoundMessage: "窓際や屋外でもう一度お試しいただくか、都道府県からお探しください。",
-    noneNearTitle: "30km以内に店舗がありません",
-    noneNearMessage: "離れた店舗は都道府県から探せます。",
+    noneNearTitle: "近くに店舗がありません",
+    noneNearMessage: "30km以内には見つかりませんでした。都道府県からお探しください。",
     changePrefecture: "都道府県を変更",
     change: "変更",
     brand: "ブランド",
@@ -87,7 +85,7 @@ export default inLanguage({
     store: "店舗情報",
     address: "住所",
     hours: "営業時間",
-    codePay: "コード支払い",
+    codePay: "コード決済",
     codePayAccepted: "ご利用いただけます（一部のレジを除く）。",
     codePayRefused: "ご利用いただけません。カードをお持ちください。",
     flyers: "チラシ",
@@ -98,7 +96,6 @@ export default inLanguage({
     needsSignIn: "ログインと会員カードの登録が必要です。",
     needsCard: "会員カードの登録が必要です。",
     brandIsFull: "このブランドはすでに3店舗登録されています。いずれかを解除してください。",
-    earned: (points) => `登録しました。${common.pointCount(points)}獲得！`,
     notChangedTitle: "変更できませんでした",
     noneSavedTitle: "マイ店舗はまだありません",
     noneSavedMessage: "ブランドごとに3店舗まで登録でき、チラシがホームに届きます。",

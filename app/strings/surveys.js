@@ -1,4 +1,3 @@
-import common from "./common";
 import { inLanguage } from "./inLanguage";
 
 export default inLanguage({
@@ -15,7 +14,6 @@ export default inLanguage({
     submit: "Submit",
     thanks: "Thank you",
     received: "We have your answers.",
-    earned: (count) => `You earned ${common.pointCount(count)}.`,
     closedTitle: "This survey has closed",
     closedMessage: "It takes no more answers.",
     discardTitle: "Discard your answers?",
@@ -23,7 +21,7 @@ export default inLanguage({
     discard: "Discard",
   },
   ja: {
-    emptyTitle: "受付中のアンケートはありません",
+    emptyTitle: "アンケートはありません",
     emptyMessage: "新しいアンケートはここに届きます。回答するとアプリポイントがたまります。",
     closes: (time) => `${time}まで`,
     answered: "回答済み",
@@ -35,7 +33,6 @@ export default inLanguage({
     submit: "回答を送信",
     thanks: "ありがとうございました",
     received: "回答を受け付けました。",
-    earned: (count) => `${common.pointCount(count)}を獲得しました。`,
     closedTitle: "受付は終了しました",
     closedMessage: "このアンケートには回答できません。",
     discardTitle: "回答を破棄しますか？",

@@ -10,7 +10,7 @@ export default function Greeting({ title, line }) {
         {common.appName}
       </Txt>
       <Txt kind="greeting">{title}</Txt>
-      <Txt tone="muted">{line}</Txt>
+      {line ? <Txt tone="muted">{line}</Txt> : null}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export default function PasswordScreen() {
   if (isSaved) {
     return (
       <Page title={words.password} footer={<Button label={common.done} onPress={goBack} />}>
-        <EmptyState icon="checkmark" tint="good" title={words.passwordSaved} />
+        <EmptyState icon="checkmark" tint="good" title={words.savedTitle} />
       </Page>
     );
   }

@@ -30,7 +30,11 @@ export default function SignInScreen({ navigation }) {
 
   return (
     <Page>
-      <Greeting title={words.greeting} line={words.intro} />
+      {ended === "deleted" ? (
+        <Greeting title={common.signIn} />
+      ) : (
+        <Greeting title={words.greeting} line={words.intro} />
+      )}
       <Banner tint="warning" message={ended === "expired" && words.sessionEnded} />
       <Banner tint="good" message={ended === "deleted" && words.accountDeleted} />
       <Card isForm>
@@ -60,7 +64,7 @@ export default function SignInScreen({ navigation }) {
       </Card>
       <Button
         look="link"
-        label={words.createAccount}
+        label={common.createAccount}
         onPress={() => navigation.navigate("SignUp")}
       />
     </Page>

@@ -32,7 +32,7 @@ export default function WelcomeScreen({ navigation }) {
 
   const footer = (
     <>
-      <Button label={words.createAccount} onPress={() => navigation.navigate("SignUp")} />
+      <Button label={common.createAccount} onPress={() => navigation.navigate("SignUp")} />
       <Button look="outline" label={common.signIn} onPress={() => navigation.navigate("SignIn")} />
       <Button look="link" label={words.browseAsGuest} onPress={browse} />
     </>

@@ -69,7 +69,7 @@ function Award({ notice }) {
 
   // After a lost reply, the notice itself says that the reading was counted.
   if (!mark.error || notice.read || notice.point_award === 0) {
-    return <Banner tint="good" message={awarded > 0 && words.earned(awarded)} />;
+    return <Banner tint="good" message={awarded > 0 && common.earned(awarded)} />;
   }
   return (
     <>

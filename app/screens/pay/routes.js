@@ -5,7 +5,7 @@ export default [
     name: "Code",
     path: "card/:mode(member|pay)",
     needs: "card",
-    title: words.memberCard,
+    title: words.cardAndPay,
     options: { animation: "none" },
     load: () => require("./CodeScreen").default,
   },

@@ -51,7 +51,7 @@ export default function SaveToggle({ store }) {
           <Row title={block.action} onPress={() => navigation.navigate(block.opens)} />
         ) : null}
       </RowGroup>
-      <Banner tint="good" message={attempt.awarded > 0 ? words.earned(attempt.awarded) : null} />
+      <Banner tint="good" message={attempt.awarded > 0 ? common.earned(attempt.awarded) : null} />
       <NotChangedSheet write={write} />
     </>
   );

@@ -22,7 +22,7 @@ export default function SurveyScreen({ route }) {
   // After a lost reply, the survey itself says that the answers arrived.
   const isAnswered = reply || survey?.answered;
   if (isAnswered || survey?.closed || read.error?.status === 404) {
-    const message = reply?.awarded ? words.earned(reply.awarded) : words.received;
+    const message = reply?.awarded ? common.earned(reply.awarded) : words.received;
     return (
       <Page title={common.surveys} footer={<Button label={common.done} onPress={goBack} />}>
         {isAnswered ? (
