@@ -90,6 +90,16 @@ test("a decline tells the shortfall and leaves the code in view for a smaller am
   await text(page, "Balance ¥0").waitFor();
 });
 
+test("hidden amounts stay hidden on the code and on the receipt that the cashier sees", async () => {
+  const { page } = await newShopper(CARD);
+  await button(page, "Hide amounts").click();
+  const code = await openPayCode(page);
+  assert.equal(await page.getByText("¥12,480").count(), 0);
+  await till.pay({ code, amount_yen: 1280 });
+  await text(page, "¥1,280").waitFor();
+  assert.equal(await page.getByText("¥11,200").count(), 0);
+});
+
 test("a payment made while the phone is offline shows its receipt after a restart", async () => {
   const { page } = await newShopper(CARD);
   const code = await openPayCode(page);

@@ -9,9 +9,12 @@ const LOOKS = {
   outline: { tone: "primary", fill: colors.card, edge: colors.primary },
   white: { tone: "primary", fill: colors.card, edge: colors.card },
   danger: { tone: "bad", fill: colors.card, edge: tints.pink.fill },
+  done: { tone: "good", fill: tints.good.fill, edge: tints.good.fill },
   link: { tone: "link" },
   off: { tone: "muted", fill: colors.disabled, edge: colors.disabled },
 };
+
+const KEEP_THEIR_LOOK = ["link", "done"];
 
 /** A pill. `name` replaces `label` for screen readers where the label alone is ambiguous. */
 export default function Button({
@@ -25,7 +28,7 @@ export default function Button({
   onPress,
   style,
 }) {
-  const { tone, fill, edge } = LOOKS[disabled && look !== "link" ? "off" : look];
+  const { tone, fill, edge } = LOOKS[disabled && !KEEP_THEIR_LOOK.includes(look) ? "off" : look];
   return (
     <Touch
       label={name ?? label}

@@ -22,9 +22,10 @@ export default function Row({ icon, tint, leading, title, caption, trailing, onP
         (onPress ? <Icon name="chevron-forward" size={18} color={colors.muted} /> : null)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const style = [styles.row, !icon && !leading && !caption && styles.plain];
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touch label={label ?? title} accessibilityHint={caption} onPress={onPress} style={styles.row}>
+    <Touch label={label ?? title} accessibilityHint={caption} onPress={onPress} style={style}>
       {content}
     </Touch>
   );
@@ -38,5 +39,6 @@ const styles = StyleSheet.create({
     minHeight: 70,
     paddingVertical: space.gap,
   },
+  plain: { minHeight: 52 },
   words: { flex: 1 },
 });

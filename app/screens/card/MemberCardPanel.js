@@ -9,7 +9,7 @@ import Txt from "../../components/Txt";
 import { useIsShort } from "../../components/useIsShort";
 import { useSession } from "../../hooks/session";
 import { useCard } from "../../hooks/useCard";
-import { usePreference } from "../../hooks/usePreference";
+import { useMask } from "../../hooks/useMask";
 import { useStayAwake } from "../../hooks/useTillDisplay";
 import common from "../../strings/common";
 import words from "../../strings/memberCard";
@@ -55,12 +55,11 @@ export default function MemberCardPanel() {
 }
 
 function Figures({ snapshot, home }) {
-  const [isHidden] = usePreference("isAmountHidden");
-  const unlessHidden = (text) => (isHidden ? "••••" : text);
+  const mask = useMask();
   const age = words.outOfDate(recentTime(snapshot.fetched_at));
   const rows = [
-    [common.balance, unlessHidden(yen(snapshot.balance_yen))],
-    [common.points, unlessHidden(withCommas(snapshot.points))],
+    [common.balance, mask(yen(snapshot.balance_yen))],
+    [common.points, mask(withCommas(snapshot.points))],
     [words.couponsReady, String(home.data.coupons_ready)],
   ];
   return (

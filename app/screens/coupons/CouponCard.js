@@ -1,14 +1,12 @@
 import PromoCard from "../../components/PromoCard";
 import Txt from "../../components/Txt";
-import dates from "../../strings/dates";
 import words from "../../strings/coupons";
-import { clockTime, dateAndTime, shortDate } from "../../utils/japanTime";
+import { clockTime, dateRange } from "../../utils/japanTime";
 
-const validity = ({ valid_from, valid_to }) =>
-  dates.range(
-    shortDate(valid_from),
-    clockTime(valid_to) === "23:59" ? shortDate(valid_to) : dateAndTime(valid_to),
-  );
+function validity({ valid_from, valid_to }) {
+  const endTime = clockTime(valid_to);
+  return dateRange(valid_from, valid_to, endTime !== "23:59" && endTime);
+}
 
 /** A coupon or reward with its discount, validity and conditions. Children are its action. */
 export default function CouponCard({ coupon, children }) {

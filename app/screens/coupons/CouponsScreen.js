@@ -83,7 +83,7 @@ function UseButton({ coupon, onRefusal }) {
   }, [error, onRefusal]);
 
   if (isDone || coupon.activated_at) {
-    return <Button label={words.activated} icon="checkmark-circle" disabled />;
+    return <Button look="done" label={words.activated} icon="checkmark-circle" disabled />;
   }
   return (
     <>

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Icon from "../../components/Icon";
 import IconTile from "../../components/IconTile";
 import Touch from "../../components/Touch";
 import Txt from "../../components/Txt";
+import { useAnnouncement } from "../../components/useAnnouncement";
 import { askForPush, markSeen, openPush } from "../../hooks/push";
 import { useUnseenPush } from "../../hooks/useUnseenPush";
 import words from "../../strings/flyers";
@@ -21,9 +21,7 @@ export default function PushNotice() {
   const navigation = useNavigation();
   const push = useUnseenPush();
   const title = push?.title;
-  useEffect(() => {
-    if (title) AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   if (!push) return null;
 
   function open() {

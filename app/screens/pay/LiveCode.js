@@ -10,7 +10,7 @@ import Rail from "../../components/Rail";
 import Txt from "../../components/Txt";
 import { useIsShort } from "../../components/useIsShort";
 import { feelRefusal } from "../../device/haptics";
-import { usePreference } from "../../hooks/usePreference";
+import { useMask } from "../../hooks/useMask";
 import common from "../../strings/common";
 import words from "../../strings/pay";
 import { colors, space } from "../../theme";
@@ -104,13 +104,13 @@ function Countdown({ msLeft, lifeMs }) {
 }
 
 function Balance({ amount, isSnug }) {
-  const [isHidden] = usePreference("isAmountHidden");
+  const mask = useMask();
   return (
     <Card accessible style={[styles.line, styles.balance, isSnug && styles.snug]}>
       <Txt kind="caption" tone="muted">
         {common.balance}
       </Txt>
-      <Txt kind="figure">{isHidden ? "••••" : yen(amount)}</Txt>
+      <Txt kind="figure">{mask(yen(amount))}</Txt>
     </Card>
   );
 }

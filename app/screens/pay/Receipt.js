@@ -9,6 +9,7 @@ import Txt from "../../components/Txt";
 import { useIsShort } from "../../components/useIsShort";
 import { useAnnouncement } from "../../components/useAnnouncement";
 import { feelSuccess } from "../../device/haptics";
+import { useMask } from "../../hooks/useMask";
 import { useGoBack } from "../../navigation/useGoBack";
 import common from "../../strings/common";
 import words from "../../strings/pay";
@@ -20,6 +21,7 @@ export default function Receipt({ pay: { receipt, send } }) {
   const { payment, isEarlier } = receipt;
   const close = useGoBack();
   const isShort = useIsShort();
+  const mask = useMask();
   const amount = yen(-payment.amount_yen);
   useAnnouncement(words.spokenReceipt(amount, payment.store_name));
   useEffect(() => {
@@ -58,7 +60,7 @@ export default function Receipt({ pay: { receipt, send } }) {
           rows={[
             [words.store, payment.store_name],
             [words.time, dateAndTime(payment.occurred_at)],
-            [words.balanceAfter, yen(payment.balance_after_yen)],
+            [words.balanceAfter, mask(yen(payment.balance_after_yen))],
             [words.reference, payment.id],
           ]}
         />

@@ -21,7 +21,6 @@ export default function StoreScreen({ navigation, route }) {
         <>
           <Txt kind="title">{store.name}</Txt>
           <SaveToggle key={store.id} store={store} />
-          <StoreFacts store={store} />
           <Txt kind="heading">{words.flyers}</Txt>
           {store.flyers.length === 0 ? <Txt tone="muted">{words.noFlyers}</Txt> : null}
           {store.flyers.map((flyer) => (
@@ -34,6 +33,7 @@ export default function StoreScreen({ navigation, route }) {
               onPress={() => navigation.navigate("Flyer", { id: flyer.id })}
             />
           ))}
+          <StoreFacts store={store} />
           {store.notices.length > 0 ? (
             <RowGroup title={words.notices}>
               {store.notices.map((notice) => (
