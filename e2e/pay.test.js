@@ -130,6 +130,24 @@ test("the countdown holds with the phone's clock wrong, then put back, and reduc
   assert.equal(await shownCode(page), code);
 });
 
+test("the rail follows the time left, and its animation is fetched only after the code", async () => {
+  const page = await shopperWithClock();
+  const isAnimation = (request) => request.url().includes("gestureScreens");
+  const fetched = page.waitForEvent("requestfinished", isAnimation);
+  const codesAtFetch = page.waitForRequest(isAnimation).then(() => page.getByText(DIGITS).count());
+  await openPayCode(page);
+  assert.equal(await codesAtFetch, 1);
+  await fetched;
+
+  await page.clock.fastForward("02:30");
+  await page.waitForFunction(() => {
+    const fill = document.querySelector("[role=timer] [aria-hidden] > div");
+    const [inner, track] = [fill, fill.parentNode].map((node) => node.getBoundingClientRect());
+    const share = (inner.right - track.left) / track.width;
+    return share > 0.3 && share <= 0.5;
+  });
+});
+
 test("cancelling the preview's lock asks for no code", async () => {
   const { page } = await newShopper(CARD);
   const asked = [];

@@ -2,6 +2,8 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { fakeHaptics } from "expo-haptics";
 import { fakeLock } from "expo-local-authentication";
 import { Platform } from "react-native";
+// Compiling Reanimated under a live code would outlast the code's deadlines.
+import "../screens/pay/GlidingFill";
 import { launchSignedIn, moveApp, press, withDemo } from "./phone";
 
 export const DIGITS = /^(\d{4} ){5}\d{4}$/;

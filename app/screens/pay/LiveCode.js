@@ -6,7 +6,6 @@ import Card from "../../components/Card";
 import Icon from "../../components/Icon";
 import PageBody from "../../components/PageBody";
 import QrCode from "../../components/QrCode";
-import Rail from "../../components/Rail";
 import Txt from "../../components/Txt";
 import { useIsShort } from "../../components/useIsShort";
 import { feelRefusal } from "../../device/haptics";
@@ -15,6 +14,7 @@ import common from "../../strings/common";
 import words from "../../strings/pay";
 import { colors, space } from "../../theme";
 import { inFours, spokenInFours, yen } from "../../utils/numbers";
+import Countdown from "./Countdown";
 
 const ROOMY = { bars: 100, qr: 232, gap: space.gutter, top: 32 };
 const MIDDLING = { bars: 84, qr: 176, gap: space.gap, top: space.gutter };
@@ -81,32 +81,10 @@ function Gap({ view, sizes }) {
   );
 }
 
-/** Drawn from the time alone, with no animation, so reduced motion changes nothing. */
-function Countdown({ msLeft, lifeMs }) {
-  const seconds = Math.ceil(msLeft / 1000);
-  const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
-  return (
-    <View
-      accessible
-      role="timer"
-      accessibilityLabel={words.spokenCountdown(minutes, rest)}
-      style={styles.countdown}
-    >
-      <Rail share={msLeft / lifeMs} />
-      <View style={styles.line}>
-        <Txt kind="caption" tone="muted">
-          {words.newCodeIn}
-        </Txt>
-        <Txt kind="strong">{`${minutes}:${String(rest).padStart(2, "0")}`}</Txt>
-      </View>
-    </View>
-  );
-}
-
 function Balance({ amount, isSnug }) {
   const mask = useMask();
   return (
-    <Card accessible style={[styles.line, styles.balance, isSnug && styles.snug]}>
+    <Card accessible style={[styles.balance, isSnug && styles.snug]}>
       <Txt kind="caption" tone="muted">
         {common.balance}
       </Txt>
@@ -128,13 +106,12 @@ const Warnings = () => (
 const styles = StyleSheet.create({
   symbols: { gap: space.tight },
   gap: { alignItems: "center", justifyContent: "center", gap: space.gap },
-  countdown: { gap: space.tight, paddingHorizontal: 16 },
-  line: {
+  balance: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    backgroundColor: colors.page,
   },
-  balance: { backgroundColor: colors.page },
   snug: { paddingVertical: space.small },
 });

@@ -1,0 +1,1 @@
+export const loadGlidingFill = async () => require("./GlidingFill").default;
