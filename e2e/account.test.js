@@ -23,10 +23,14 @@ test("a new shopper signs up by code, sets a password, signs out and signs in wi
   await button(page, "Sign in").click();
   await text(page, "The code has 8 digits.").waitFor();
   await field(page, "8-digit code").fill((await mailTo("first@example.com")).code);
+  await text(page, "The code has 8 digits.").waitFor({ state: "hidden" });
   await button(page, "Sign in").click();
 
   await button(page, "Set a password").click();
+  await button(page, "Save").click();
+  await text(page, "Use 8 to 128 characters.").waitFor();
   await field(page, "New password").fill(PASSWORD);
+  await text(page, "Use 8 to 128 characters.").waitFor({ state: "hidden" });
   await button(page, "Save").click();
   await button(page, "Done").click();
   await button(page, "Settings").click();
@@ -37,6 +41,21 @@ test("a new shopper signs up by code, sets a password, signs out and signs in wi
   await signIn(page, "first@example.com");
   await page.reload();
   await button(page, "Register card").waitFor();
+});
+
+test("a guest signs up from the prompt, and a new mail clears the refused code", async () => {
+  const page = await newPage();
+  await page.goto("/app/card/pay");
+  await button(page, "Create an account").click();
+  await field(page, "E-mail").fill("again@example.com");
+  await button(page, "Send me a link").click();
+  await field(page, "8-digit code").fill("00000000");
+  await button(page, "Sign in").click();
+  await text(page, /^That link or code is wrong/).waitFor();
+  await button(page, "Send again").click();
+  await text(page, "We sent a new link and code.").waitFor();
+  assert.equal(await text(page, /^That link or code is wrong/).count(), 0);
+  assert.equal(await field(page, "8-digit code").inputValue(), "");
 });
 
 test("a link signs in unasked only on the phone that asked for it", async () => {

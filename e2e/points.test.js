@@ -129,6 +129,7 @@ test("a friend enters a copied code and registers a card, and the referrer earns
   await button(page, "Apply code").click();
   await text(page, /^That is your own code/).waitFor();
   await field(page, "Friend's code").fill(` ${code.toLowerCase()} `);
+  await text(page, /^That is your own code/).waitFor({ state: "hidden" });
   await button(page, "Apply code").click();
   await text(page, "Your friend's code has been applied.").waitFor();
   await member.api.post("/v1/card", await api.make("cards"));

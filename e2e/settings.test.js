@@ -50,6 +50,21 @@ test("signing out everywhere ends the other phone's session too", async () => {
   assertRefused(await member.api.get("/v1/me"), 401, "unauthorized");
 });
 
+test("signing out offline keeps no token, and ends the session once the network is back", async () => {
+  const { page, member } = await openSettings();
+  await button(page, "Allow notifications").click();
+  await button(page, "Allow notifications").waitFor({ state: "hidden" });
+  const { token } = await page.evaluate(() => JSON.parse(localStorage.session).value);
+  await page.context().setOffline(true);
+  await askAndConfirm(page, "Sign out");
+  await page.waitForFunction((gone) => !JSON.stringify(localStorage).includes(gone), token);
+  assert.match((await api.as(token).get("/v1/me")).body.push_token, /^local:/);
+
+  await Promise.all([page.waitForResponse("/v1/auth/revoke"), page.context().setOffline(false)]);
+  assertRefused(await api.as(token).get("/v1/me"), 401, "unauthorized");
+  assert.equal((await member.api.get("/v1/me")).body.push_token, null);
+});
+
 test("deletion says what stays on the card, can be tried again, and wipes the phone", async () => {
   const { page, member } = await openSettings({ card: { balance_yen: 7531 } });
   const stored = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));

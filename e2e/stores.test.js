@@ -91,3 +91,10 @@ test("free text is sought once typing pauses, and recovers from a failure", asyn
   await api.put("/demo/faults", {});
   await button(page, "すみれマート 那覇店").waitFor();
 });
+
+test("the three ways to search share one line on the narrowest phone", async () => {
+  const page = await newPage({ viewport: { width: 320, height: 568 } });
+  await page.goto("/app/stores");
+  const topOf = async (name) => (await tab(page, name).boundingBox()).y;
+  assert.equal(await topOf("Free text"), await topOf("Current location"));
+});

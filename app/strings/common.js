@@ -29,7 +29,7 @@ export default inLanguage({
     memberCard: "Member card",
     plasticCard: "Member card",
     payCode: "Pay code",
-    cardAndPay: "Card and pay code",
+    cardAndPay: "Card and pay",
     history: "History",
     myStores: "My stores",
     appPoints: "App points",

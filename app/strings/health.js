@@ -43,7 +43,7 @@ export default inLanguage({
     pressureChart: "血圧（過去30日）",
     noRecentData: "過去30日間の記録はありません。",
     trend: (name, first, last) => `${name}は${first}から${last}になりました`,
-    privacyTitle: "データは端末の外に出ません",
+    privacyTitle: "端末の外には送信しません",
     privacy:
       "身長・体重・体脂肪率・BMI・血圧を、この画面に表示するためだけに読み取ります。書き換えや保存、送信、第三者への提供は行いません。",
     deniedTitle: "許可が必要です",

@@ -37,6 +37,6 @@ export default inLanguage({
     flyer: (dates) => `チラシ・${dates}`,
     noFlyer: "現在チラシはありません",
     noNews: "現在お知らせはありません",
-    cardLinked: "カードを登録しました。すぐにお使いいただけます。",
+    cardLinked: "カードを登録しました。すぐに使えます。",
   },
 });

@@ -93,7 +93,7 @@ export default inLanguage({
     confirmTitle: "ポイントを交換しますか？",
     confirmMessage: "交換は取り消せません。交換してもランクは下がりません。",
     youGive: "使うアプリポイント",
-    youGet: "交換後",
+    youGet: "受け取る内容",
     rate: "交換レート",
     loyaltyCount: (count) => `${count}ポイント`,
     refusedTitle: "交換できませんでした",

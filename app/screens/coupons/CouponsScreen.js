@@ -6,7 +6,7 @@ import EmptyState from "../../components/EmptyState";
 import Page from "../../components/Page";
 import PagedList from "../../components/PagedList";
 import Pills from "../../components/Pills";
-import Sheet from "../../components/Sheet";
+import RefusalSheet from "../../components/RefusalSheet";
 import Txt from "../../components/Txt";
 import { useList } from "../../hooks/useList";
 import { useWrite } from "../../hooks/useWrite";
@@ -60,15 +60,7 @@ export default function CouponsScreen() {
           </CouponCard>
         )}
       />
-      {refusal ? (
-        <Sheet
-          icon="alert-circle-outline"
-          tint="error"
-          title={words.notActivated}
-          message={refusal.message}
-          onClose={() => setRefusal()}
-        />
-      ) : null}
+      <RefusalSheet title={words.notActivated} error={refusal} onClose={() => setRefusal()} />
     </Page>
   );
 }

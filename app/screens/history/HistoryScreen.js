@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { monthRead } from "../../api/history";
 import EmptyState from "../../components/EmptyState";
 import Page from "../../components/Page";
@@ -62,8 +62,8 @@ export default function HistoryScreen() {
           onPress={() => setMonthsBack(monthsBack - 1)}
         />
       </View>
-      <Filter label={words.channel} options={CHANNELS} value={channel} onChange={setChannel} />
-      <Filter label={words.kind} options={KINDS} value={kind} onChange={setKind} />
+      <Pills label={words.channel} options={CHANNELS} value={channel} onChange={setChannel} />
+      <Pills label={words.kind} options={KINDS} value={kind} onChange={setKind} />
     </>
   );
   return (
@@ -85,21 +85,7 @@ export default function HistoryScreen() {
   );
 }
 
-/** One line of pills, which scrolls where a phone is too narrow for it. */
-const Filter = (pills) => (
-  <ScrollView
-    horizontal
-    showsHorizontalScrollIndicator={false}
-    style={styles.bleed}
-    contentContainerStyle={styles.pills}
-  >
-    <Pills {...pills} />
-  </ScrollView>
-);
-
 const styles = StyleSheet.create({
   months: { flexDirection: "row", alignItems: "center", gap: space.gap },
   month: { flex: 1 },
-  bleed: { marginHorizontal: -space.gutter },
-  pills: { paddingHorizontal: space.gutter },
 });

@@ -1,5 +1,6 @@
 import Card from "../../components/Card";
 import Facts from "../../components/Facts";
+import RefusalSheet from "../../components/RefusalSheet";
 import Sheet from "../../components/Sheet";
 import common from "../../strings/common";
 import words from "../../strings/points";
@@ -23,15 +24,7 @@ export default function ExchangeSheet({ exchange, onDone }) {
     );
   }
   if (error?.status < 500) {
-    return (
-      <Sheet
-        icon="alert-circle-outline"
-        tint="error"
-        title={words.refusedTitle}
-        message={error.message}
-        onClose={close}
-      />
-    );
+    return <RefusalSheet title={words.refusedTitle} error={error} onClose={close} />;
   }
   const facts = [
     [words.youGive, withCommas(app_points)],

@@ -21,7 +21,7 @@ export default function SettingsScreen({ navigation }) {
       {me.data ? <Notifications user={me.data} /> : null}
       <CardSettings />
       <RowGroup title={words.account}>
-        <Row icon="mail-outline" title={account.email} />
+        <Row icon="mail-outline" title={accountWords.email} caption={account.email} />
         <Row
           icon="key-outline"
           title={me.data?.has_password ? accountWords.changePassword : accountWords.setPassword}

@@ -1,11 +1,12 @@
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { putMyStoreOrder } from "../../api/stores";
+import RefusalSheet from "../../components/RefusalSheet";
 import Txt from "../../components/Txt";
 import { useWrite } from "../../hooks/useWrite";
+import words from "../../strings/stores";
 import { space } from "../../theme";
 import MyStoreCard from "./MyStoreCard";
-import NotChangedSheet from "./NotChangedSheet";
 
 const GAP = space.small;
 
@@ -77,7 +78,11 @@ export default function BrandGroup({ brand, refresh, onRemove }) {
           onRemove={() => onRemove(store)}
         />
       ))}
-      <NotChangedSheet write={reorder} />
+      <RefusalSheet
+        title={words.notChangedTitle}
+        error={reorder.error}
+        onClose={reorder.clearError}
+      />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
 import { brandsRead } from "../../api/stores";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
@@ -10,7 +9,6 @@ import RowGroup from "../../components/RowGroup";
 import { useRead } from "../../hooks/useRead";
 import prefectures from "../../strings/prefectures";
 import words from "../../strings/stores";
-import { space } from "../../theme";
 import StoreResults from "./StoreResults";
 
 export default function PrefectureSearch({ prefecture, onChange }) {
@@ -52,14 +50,7 @@ function StoresIn({ prefecture, onLeave }) {
               }
             />
           </RowGroup>
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            style={styles.edgeToEdge}
-            contentContainerStyle={styles.brands}
-          >
-            <Pills label={words.brand} options={options} value={brandId} onChange={setBrandId} />
-          </ScrollView>
+          <Pills label={words.brand} options={options} value={brandId} onChange={setBrandId} />
         </>
       }
       empty={
@@ -72,8 +63,3 @@ function StoresIn({ prefecture, onLeave }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.gutter },
-  brands: { paddingHorizontal: space.gutter },
-});

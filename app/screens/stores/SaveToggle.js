@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { deleteMyStore, putMyStore, storeRead } from "../../api/stores";
 import Banner from "../../components/Banner";
+import RefusalSheet from "../../components/RefusalSheet";
 import Row from "../../components/Row";
 import RowGroup from "../../components/RowGroup";
 import SwitchRow from "../../components/SwitchRow";
@@ -11,7 +12,6 @@ import { useSession } from "../../hooks/session";
 import { useWrite } from "../../hooks/useWrite";
 import common from "../../strings/common";
 import words from "../../strings/stores";
-import NotChangedSheet from "./NotChangedSheet";
 
 /** Why a store cannot be saved, and the screen that mends it. */
 const BLOCKS = {
@@ -52,7 +52,7 @@ export default function SaveToggle({ store }) {
         ) : null}
       </RowGroup>
       <Banner tint="good" message={attempt.awarded > 0 ? common.earned(attempt.awarded) : null} />
-      <NotChangedSheet write={write} />
+      <RefusalSheet title={words.notChangedTitle} error={write.error} onClose={write.clearError} />
     </>
   );
 }
