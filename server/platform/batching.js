@@ -2,29 +2,36 @@
 // its callers arrived, so none gets older data than a statement of its own would have given.
 import { isUnreachable } from "./database.js";
 
-const MOST_READS = 64;
-// Writes run one after another in their statement, so more would wait longer than they save.
-const MOST_WRITES = 8;
-const PATIENCE_MS = 10;
+const READS = { most: 64 };
+const WRITES = {
+  // They run one after another in their statement, so more would wait longer than they save.
+  most: 8,
+  lingerMs: 2,
+  sharedIf: "set_config('lock_timeout', '10ms', true) is not null",
+};
 const LOCK_TIMED_OUT = "55P03";
 
 /**
  * Makes `(ctx, call) => answer` from `answerAll(ctx, calls)`, which gives the answers in order.
- * A full batch leaves at once, so that the database works while the next one fills.
+ * A batch leaves when it is full or the turn ends. Only while an earlier one is still out does it
+ * linger for more calls, so a quiet server adds no wait.
  */
-function inBatches(most, answerAll) {
+function inBatches({ most, lingerMs }, answerAll) {
   const filling = new WeakMap();
+  let out = 0;
 
   function openBatch(ctx) {
     const batch = { calls: [] };
     batch.answers = new Promise((resolve) => {
-      const timer = setImmediate(() => batch.send());
       batch.send = () => {
-        clearImmediate(timer);
+        if (filling.get(ctx.db) !== batch) return;
         filling.delete(ctx.db);
-        resolve(answerAll(ctx, batch.calls));
+        out++;
+        resolve(answerAll(ctx, batch.calls).finally(() => out--));
       };
     });
+    if (out && lingerMs) setTimeout(batch.send, lingerMs);
+    else setImmediate(batch.send);
     filling.set(ctx.db, batch);
     return batch;
   }
@@ -63,9 +70,9 @@ function forEachCall(types, select, condition = "true") {
 }
 
 /** No call can fail another: if their shared statement is refused, each runs alone. */
-function batched(types, select, { most, sharedIf }) {
+function batched(types, select, { sharedIf, ...sizing }) {
   const [alone, together] = [forEachCall(types, select), forEachCall(types, select, sharedIf)];
-  return inBatches(most, async (ctx, calls) => {
+  return inBatches(sizing, async (ctx, calls) => {
     if (calls.length === 1) return alone(ctx, calls);
     try {
       return await together(ctx, calls);
@@ -77,14 +84,10 @@ function batched(types, select, { most, sharedIf }) {
 }
 
 /** Makes `(ctx, call) => row` for a `select` that finds at most one. */
-export const batchedRead = (types, select) => batched(types, select, { most: MOST_READS });
+export const batchedRead = (types, select) => batched(types, select, READS);
 
 /**
  * The same for a `select` that writes. Calls that share a statement commit together. It gives up
  * on a lock after a moment, so that one locked card holds up no other and nothing deadlocks.
  */
-export const batchedWrite = (types, select) =>
-  batched(types, select, {
-    most: MOST_WRITES,
-    sharedIf: `set_config('lock_timeout', '${PATIENCE_MS}', true) is not null`,
-  });
+export const batchedWrite = (types, select) => batched(types, select, WRITES);
