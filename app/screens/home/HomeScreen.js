@@ -1,7 +1,9 @@
+import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import PullToRefresh from "../../components/PullToRefresh";
 import { useCard } from "../../hooks/useCard";
 import { colors, space } from "../../theme";
+import { afterPaint } from "../../utils/afterPaint";
 import FrozenBanner from "../card/FrozenBanner";
 import RankBlock from "../points/RankBlock";
 import Announcement from "./Announcement";
@@ -13,7 +15,9 @@ import StoreStrip from "./StoreStrip";
 
 export default function HomeScreen({ navigation }) {
   const card = useCard();
-  const { data } = card.home;
+  // The balance and the way to the member card are drawn before the longer part below them.
+  const [isTopDrawn, setTopDrawn] = useState(false);
+  useEffect(() => afterPaint(() => setTopDrawn(true)), []);
   return (
     <ScrollView
       style={styles.page}
@@ -21,17 +25,24 @@ export default function HomeScreen({ navigation }) {
     >
       <CardBlock card={card} />
       <Shortcuts />
-      <View style={styles.sections}>
-        <Announcement />
-        <FrozenBanner card={card} />
-        {data ? (
-          <RankBlock points={data.points} onPress={() => navigation.navigate("AppPoints")} />
-        ) : null}
-        {data?.card ? <StoreStrip myStores={data.my_stores} /> : null}
-        <NewsFeed home={card.home} />
-        <MoreLinks />
-      </View>
+      {isTopDrawn ? <Sections card={card} navigation={navigation} /> : null}
     </ScrollView>
+  );
+}
+
+function Sections({ card, navigation }) {
+  const { data } = card.home;
+  return (
+    <View style={styles.sections}>
+      <Announcement />
+      <FrozenBanner card={card} />
+      {data ? (
+        <RankBlock points={data.points} onPress={() => navigation.navigate("AppPoints")} />
+      ) : null}
+      {data?.card ? <StoreStrip myStores={data.my_stores} /> : null}
+      <NewsFeed home={card.home} />
+      <MoreLinks />
+    </View>
   );
 }
 
