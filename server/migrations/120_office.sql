@@ -22,6 +22,7 @@ create table audit_log (
   action_en text not null,
   action_ja text not null,
   target text not null,
-  detail text not null
+  detail_en text not null,
+  detail_ja text not null
 );
 create index on audit_log (staff_id);

@@ -10,7 +10,7 @@ async function add(ctx, email, role) {
   try {
     const added = await inTransaction(ctx, async (ctx) => {
       const added = await addStaff(ctx, { email, role, password });
-      await audit(ctx, null, { action: ADD_STAFF, target: added.email, detail: role });
+      await audit(ctx, null, { action: ADD_STAFF, target: added.email, detail: ROLES[role] });
       return added;
     });
     console.log(`Added ${added.email} as ${role}. Sign in at /office/ and change the password.`);

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { facts, links, note, pagedTable } from "./blocks.js";
 import { formPage } from "./forms.js";
 import { page } from "./page.js";
-import { say } from "./words.js";
+import { say, wordIn } from "./words.js";
 
 export const TITLE = say("Title", "タイトル");
 export const STATE = say("State", "状態");
@@ -23,16 +23,23 @@ const shortened = (typed) => {
 };
 
 /** The audit log's detail for an edit: each field that changed, with its old and new value. */
-export const describeChanges = ({ fields, record, typed }, values) =>
-  Object.entries(fields)
-    .map(([name, { type, write }]) =>
+export function describeChanges({ fields, record, typed }, values) {
+  const changes = Object.entries(fields)
+    .map(([name, { label, type, write }]) =>
       type === "file"
-        ? [name, "", typed[name].map((upload) => upload.name).join()]
-        : [name, write(record[name]), write(values[name])],
+        ? [label, "", typed[name].map((upload) => upload.name).join()]
+        : [label, write(record[name]), write(values[name])],
     )
-    .filter(([, before, after]) => !isSame(before, after))
-    .map(([name, before, after]) => `${name}: ${shortened(before)} → ${shortened(after)}`)
-    .join("; ");
+    .filter(([, before, after]) => !isSame(before, after));
+  const listIn = (language) =>
+    changes
+      .map(
+        ([label, before, after]) =>
+          `${wordIn(language, label)}: ${shortened(before)} → ${shortened(after)}`,
+      )
+      .join("; ");
+  return say(listIn("en"), listIn("ja"));
+}
 
 /** A form shows times to the minute, so a time that was left alone gets its seconds back. */
 function keepUntouchedTimes(fields, record, values) {

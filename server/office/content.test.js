@@ -64,7 +64,7 @@ test("a brand and a store are added, edited, withdrawn and listed again", async 
   assert.equal((await listed())[0].hours, "9-21");
   assert.match(
     await logOf("本の森"),
-    /Edit a store 本の森 hours: - → 9-21 .*Withdraw a store.*Add a store/,
+    /Edit a store 本の森 Hours: - → 9-21 .*Withdraw a store.*Add a store/,
   );
   await staff.save(brand.path, { name: "書店" });
   assert.deepEqual(await listed(), []);
@@ -197,7 +197,11 @@ test("rank rules and awards change together or not at all", async () => {
   }
   await staff.save("/office/ranks", wanted);
   assert.equal((await (await api.member()).api.get("/v1/points")).body.exchange_rate, 0.35);
-  assert.match(await logOf("Ranks"), /regular_exchange_rate: 0.3 → 0.35; referral: 50 → 1000/);
+  assert.match(
+    await logOf("Ranks"),
+    /Regular: [\w ]+: 0.3 → 0.35; Points for referring a friend: 50 → 1000/,
+  );
+  assert.match(await logOf("紹介のポイント&language=ja"), /友だち紹介のポイント: 50 → 1000/);
 });
 
 test("nothing can be added that has already ended, but a flyer may end today", async () => {

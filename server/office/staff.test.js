@@ -161,10 +161,11 @@ test("card numbers and addresses typed into a reason stay out of the log", async
   const detail = "2900 1000 2000 3001, ２９００１０００２０００３００２ for taro@example.com";
   await audit(server.ctx, null, { action: say("A", "あ"), target: "2900100020003003", detail });
   assert.deepEqual(
-    await server.ctx.db.one("select target, detail from audit_log order by id desc"),
+    await server.ctx.db.one("select target, detail_en, detail_ja from audit_log order by id desc"),
     {
       target: "**** 3003",
-      detail: "**** 3001, **** ３００２ for ***@***",
+      detail_en: "**** 3001, **** ３００２ for ***@***",
+      detail_ja: "**** 3001, **** ３００２ for ***@***",
     },
   );
 });

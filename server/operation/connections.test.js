@@ -65,6 +65,24 @@ test("a payment in flight at SIGTERM is made and answered", onlyOnPostgres, asyn
   assert.equal((await runCommand(["verify", "--database", location])).code, 0);
 });
 
+test(
+  "a request that never ends does not keep a stopping server alive",
+  onlyOnPostgres,
+  async (t) => {
+    const [stalled, stuck] = await Promise.all([spawnDemo(t), spawnDemo(t)]);
+    const client = await connectTo(stalled.server.url, HEALTH + HALF_A_POST);
+    await eventually(client.received);
+    const lock = await lockTable(stuck.location, "till_requests");
+    const paying = assert.rejects(stuck.till.pay({ ...stuck.holder.plastic, amount_yen: 300 }));
+    await lock.untilSomeoneWaits();
+
+    assert.deepEqual(await Promise.all([stalled.server.stop(), stuck.server.stop()]), [0, 1]);
+    assert.match(stuck.server.output(), /stopped with work unfinished/);
+    await Promise.all([paying, lock.release()]);
+    assert.equal((await runCommand(["verify", "--database", stuck.location])).code, 0);
+  },
+);
+
 test("silent, stalled and trickling clients are cut off", { timeout: 120_000 }, async (t) => {
   const { url, close } = await startServer({ live: true, settings: { CLIENT_TIMEOUT_SECONDS: 1 } });
   t.after(close);

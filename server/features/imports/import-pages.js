@@ -112,7 +112,10 @@ export function importSection({ kind, about, fillIns, sampleColumns, ...section 
         );
       }
       await confirmImport(ctx, id);
-      const detail = `${count - known} new, ${known} updated, ${bad} skipped`;
+      const detail = say(
+        `${count - known} new, ${known} updated, ${bad} skipped`,
+        `新規${count - known}件、更新${known}件、除外${bad}件`,
+      );
       return { target: file_name, detail, redirect: `${href}/${id}` };
     },
   });

@@ -75,10 +75,10 @@ test("freezes and unfreezes, only with a reason, which is logged", async () => {
   const reason = `Lost ${member.card.card_number}, says ${member.user.email}`;
   assert.match((await desk.save(`${path}/freeze`, { reason })).text, /Frozen .*Unfreeze/);
   assertRefused(await member.api.post("/v1/pay-codes"), 422, "card_frozen");
-  const { action_en, staff_id, target, detail } = await lastAudit();
+  const { action_en, staff_id, target, detail_en } = await lastAudit();
   const lastDigits = member.card.card_number.slice(-4);
   assert.deepEqual(
-    [action_en, staff_id, detail],
+    [action_en, staff_id, detail_en],
     ["Freeze the card", desk.staff.id, `Lost **** ${lastDigits}, says ***@***`],
   );
   assert.ok(target.startsWith(`************${lastDigits} `));

@@ -6,13 +6,13 @@ const columns = [
   { label: say("Who", "操作者"), value: (row) => row.email ?? say("Command line", "コマンド") },
   { label: say("Action", "操作"), value: (row) => say(row.action_en, row.action_ja) },
   { label: say("On", "対象"), value: (row) => row.target },
-  { label: say("Detail", "詳細"), value: (row) => row.detail },
+  { label: say("Detail", "詳細"), value: (row) => say(row.detail_en, row.detail_ja) },
 ];
 
 const entries = ({ db }, { pattern, limit, offset }) =>
   db.rows(
     `select a.*, s.email from audit_log a left join staff s on s.id = a.staff_id
-      where ${fitsPattern("s.email, action_en, action_ja, target, detail")}
+      where ${fitsPattern("s.email, action_en, action_ja, target, detail_en, detail_ja")}
       order by a.id desc limit $2 offset $3`,
     [pattern, limit, offset],
   );

@@ -70,7 +70,7 @@ const add = formPage({
   async submit(ctx, values) {
     const password = generatePassword();
     const { email } = await addStaff(ctx, { ...values, password });
-    return { target: email, detail: values.role, show: passwordPage(email, password) };
+    return { target: email, detail: ROLES[values.role], show: passwordPage(email, password) };
   },
 });
 
@@ -91,9 +91,10 @@ const edit = formPage({
   below: (ctx, { id }) => [links({ label: RESET, href: `${HOME}/${id}/password` })],
   async submit(ctx, values, { record, staff }) {
     await updateStaff(ctx, record.id, values);
+    const { en, ja } = ROLES[values.role];
     return {
       target: record.email,
-      detail: values.role + (values.disabled ? ", disabled" : ""),
+      detail: values.disabled ? say(`${en}, disabled`, `${ja}、無効`) : say(en, ja),
       redirect: record.id === staff.id ? "/office/" : HOME,
     };
   },
