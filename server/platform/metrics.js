@@ -22,7 +22,7 @@ function measureRequests(app, registers) {
 function measureInstance({ ctx, scheduler }, registers) {
   new Gauge({
     name: "database_connections",
-    help: "The pool's busy and idle connections, and the callers waiting for one",
+    help: "The pool's busy and idle connections, and the statements waiting for one",
     labelNames: ["state"],
     registers,
     collect() {
