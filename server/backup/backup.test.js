@@ -103,6 +103,23 @@ test("a backup restores row for row, and holds no key", async () => {
   assert.match(await run(["backup", first], copy, { exits: 1 }), /exists already/);
 });
 
+test("a restored database has every key and index of a new one", async () => {
+  async function keysOf(database) {
+    const { ctx, close } = await startServer({ live: true, database });
+    return ctx.db
+      .rows(
+        `select conname, pg_get_constraintdef(oid) from pg_constraint
+          where connamespace = 'public'::regnamespace
+         union all select indexname, indexdef from pg_indexes where schemaname = 'public'
+         order by 1, 2`,
+      )
+      .finally(close);
+  }
+  const restored = await emptyPlace();
+  await run(["restore", fixture.file], restored);
+  assert.deepEqual(await keysOf(restored), await keysOf(await emptyPlace()));
+});
+
 test("a bad restore is refused, and a good one can follow", onlyOnPostgres, async () => {
   const database = await emptyPlace();
   const refused = (file, more) => run(["restore", file], database, { exits: 1, ...more });

@@ -4,23 +4,31 @@ import { migrate, requireKnownMigrations } from "../platform/migrations.js";
 import { FORMAT } from "./dump.js";
 import { listTables, PORTABLE_TEXT } from "./tables.js";
 
-/** Tables arrive in any order, so keys are checked at the end. This needs no superuser. */
+// In the order that they can be dropped: foreign keys rest on the other keys.
+const KEYS_AND_INDEXES = `
+  select format('alter table %s drop constraint %I', conrelid::regclass, conname) as drop,
+         format('alter table %s add constraint %I %s', conrelid::regclass, conname,
+                pg_get_constraintdef(oid)) as build,
+         contype = 'f' as is_foreign, oid
+    from pg_constraint where contype in ('f', 'p', 'u') and conrelid = any ($1::regclass[])
+  union all
+  select format('drop index %s', indexrelid::regclass), pg_get_indexdef(indexrelid), false, indexrelid
+    from pg_index where indrelid = any ($1::regclass[])
+     and not exists (select from pg_constraint where conindid = indexrelid and contype <> 'f')
+  order by is_foreign desc, oid desc`;
+
+/**
+ * Tables arrive in any order, so keys are checked at the end, and an index is far quicker to build
+ * then than row by row. This needs no superuser.
+ */
 async function withoutKeysOrTriggers(db, tables, work) {
   const names = tables.map(({ name }) => name);
-  const keys = await db.rows(
-    `select conrelid::regclass::text as owner, quote_ident(conname) as name,
-            pg_get_constraintdef(oid) as definition
-       from pg_constraint where contype = 'f' and conrelid = any ($1::regclass[]) order by oid`,
-    [names],
-  );
-  for (const { owner, name } of keys) await db.run(`alter table ${owner} drop constraint ${name}`);
+  const keys = await db.rows(KEYS_AND_INDEXES, [names]);
+  for (const { drop } of keys) await db.run(drop);
   for (const name of names) await db.run(`alter table ${name} disable trigger user`);
   await work();
-  await db.run("set constraints all immediate");
   for (const name of names) await db.run(`alter table ${name} enable trigger user`);
-  for (const { owner, name, definition } of keys) {
-    await db.run(`alter table ${owner} add constraint ${name} ${definition}`);
-  }
+  for (const { build } of keys.toReversed()) await db.run(build);
 }
 
 async function load(db, tables, parts) {
