@@ -13,6 +13,12 @@ import { createScheduler } from "./platform/scheduler.js";
 import { object, oneOf } from "./platform/schemas.js";
 import { upkeepJobs } from "./platform/upkeep.js";
 
+export const findJobs = async () => [
+  ...upkeepJobs,
+  ...officeJobs,
+  ...(await fromEachFeature("jobs.js")).flat(),
+];
+
 /** Assembles the server. `extend(app)` runs before any route is added; the demo hooks in there. */
 export async function buildApp(ctx, extend) {
   const app = Fastify({
@@ -25,9 +31,8 @@ export async function buildApp(ctx, extend) {
     routerOptions: { maxParamLength: 128 },
     frameworkErrors: sendRefusal,
   });
-  const jobs = [...upkeepJobs, ...officeJobs, ...(await fromEachFeature("jobs.js")).flat()];
   app.decorate("ctx", ctx);
-  app.decorate("scheduler", createScheduler(ctx, jobs));
+  app.decorate("scheduler", createScheduler(ctx, await findJobs()));
 
   readRequestsStrictly(app);
   shapeReplies(app);
